@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { contributionTypeSchema } from './contributions';
+import { boundingBoxParameterSchema, positionSchema } from './geometry';
+import { idSchema } from './primitives';
+import { projectSchema } from './projects';
+
+/** With more contributions than this in the bbox, `GET /map` returns clusters instead of pins. */
+export const MAP_MAX_PIN_COUNT = 500;
+
+export const mapQuerySchema = z.object({
+  bbox: boundingBoxParameterSchema,
+  type: contributionTypeSchema.optional(),
+});
+export type MapQuery = z.infer<typeof mapQuerySchema>;
+
+export const mapPinSchema = positionSchema.extend({
+  id: idSchema,
+  type: contributionTypeSchema,
+  likeCount: z.int(),
+});
+export type MapPin = z.infer<typeof mapPinSchema>;
+
+export const mapClusterSchema = positionSchema.extend({ count: z.int() });
+export type MapCluster = z.infer<typeof mapClusterSchema>;
+
+export const mapZoneSchema = projectSchema.pick({ id: true, title: true, zone: true });
+export type MapZone = z.infer<typeof mapZoneSchema>;
+
+export const mapContentSchema = z.object({
+  pins: z.array(mapPinSchema),
+  clusters: z.array(mapClusterSchema),
+  zones: z.array(mapZoneSchema),
+});
+export type MapContent = z.infer<typeof mapContentSchema>;

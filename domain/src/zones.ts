@@ -1,0 +1,51 @@
+import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { z } from 'zod';
+
+import { latitudeSchema, longitudeSchema, toCoordinates } from './geometry';
+import type { BoundingBox, Position } from './geometry';
+import { describeRule } from './validation';
+
+export const ZONE_MAX_VERTEX_COUNT = 20_000;
+
+/** An altitude is accepted and dropped. */
+const vertexSchema = z
+  .tuple([longitudeSchema, latitudeSchema], z.number())
+  .overwrite(([lng, lat]) => [lng, lat]);
+
+const ringSchema = z
+  .array(vertexSchema)
+  .min(4)
+  .refine(
+    ring => ring[0]?.[0] === ring.at(-1)?.[0] && ring[0]?.[1] === ring.at(-1)?.[1],
+    describeRule('ringNotClosed', 'must end at its first vertex'),
+  );
+
+const polygonCoordinatesSchema = z.array(ringSchema).min(1);
+
+const zoneGeometrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: polygonCoordinatesSchema }),
+  z.object({
+    type: z.literal('MultiPolygon'),
+    coordinates: z.array(polygonCoordinatesSchema).min(1),
+  }),
+]);
+export type Zone = z.infer<typeof zoneGeometrySchema>;
+
+export const zoneSchema = zoneGeometrySchema.refine(
+  zone => listZonePolygons(zone).flat(2).length <= ZONE_MAX_VERTEX_COUNT,
+  describeRule('tooManyVertices', `must have at most ${ZONE_MAX_VERTEX_COUNT} vertices`),
+);
+
+/** Returns each polygon as its outer ring followed by its holes. */
+export function listZonePolygons(zone: Zone) {
+  return zone.type === 'Polygon' ? [zone.coordinates] : zone.coordinates;
+}
+
+export function isInsideZone(position: Position, zone: Zone): boolean {
+  return booleanPointInPolygon(toCoordinates(position), zone);
+}
+
+export function getZoneBoundingBox(zone: Zone): BoundingBox {
+  return bbox(zone) as BoundingBox;
+}
