@@ -1,0 +1,15 @@
+export type CancelTimer = () => void;
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getTimeMs: () => number;
+  startTimer: (callback: () => void, delayMs: number) => CancelTimer;
+}
+
+export const systemClock: Clock = {
+  getTimeMs: () => Date.now(),
+  startTimer: (callback, delayMs) => {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
