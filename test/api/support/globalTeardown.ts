@@ -1,1 +1,6 @@
-export default async function runGlobalTeardown() {}
+import { dropDatabases } from './databases';
+
+/** Drops the template and any copy that a failed test file left. */
+export default async function runGlobalTeardown() {
+  await dropDatabases(process.env.TEST_TEMPLATE_DATABASE);
+}

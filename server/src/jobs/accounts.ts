@@ -1,0 +1,3 @@
+import type { Job } from './queue';
+
+export const ACCOUNT_JOBS: Job[] = [];

@@ -1,0 +1,3 @@
+import type { Job } from './queue';
+
+export const CONTENT_JOBS: Job[] = [];

@@ -1,0 +1,3 @@
+import type { Job } from './queue';
+
+export const NOTIFICATION_JOBS: Job[] = [];

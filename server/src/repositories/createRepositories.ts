@@ -1,0 +1,64 @@
+import type PgBoss from 'pg-boss';
+
+import type { Database } from '../database/database';
+import { createAddressRepository } from './addresses';
+import { createBlockRepository } from './blocks';
+import { createChallengeRepository } from './challenges';
+import { createCommentRepository } from './comments';
+import { createContributionRepository } from './contributions';
+import { createEventRepository } from './events';
+import { createExportRepository } from './exports';
+import { createFeedRepository } from './feed';
+import { createFlagRepository } from './flags';
+import { createHealthRepository } from './health';
+import { createInviteRepository } from './invites';
+import { createJobRepository } from './jobs';
+import { createLikeRepository } from './likes';
+import { createMapRepository } from './map';
+import { createMembershipRepository } from './memberships';
+import { createNotificationRepository } from './notifications';
+import { createOneTimeCodeRepository } from './oneTimeCodes';
+import { createOverviewRepository } from './overview';
+import { createPatternRepository } from './patterns';
+import { createPeopleRepository } from './people';
+import { createPhotoRepository } from './photos';
+import { createProjectRepository } from './projects';
+import { createQuestionnaireRepository } from './questionnaires';
+import { createResponseRepository } from './responses';
+import { createSessionRepository } from './sessions';
+import { createTraceRepository } from './traces';
+import { createUserRepository } from './users';
+
+export function createRepositories(database: Database, jobQueue: PgBoss) {
+  return {
+    addresses: createAddressRepository(database),
+    blocks: createBlockRepository(database),
+    challenges: createChallengeRepository(database),
+    comments: createCommentRepository(database),
+    contributions: createContributionRepository(database),
+    events: createEventRepository(database),
+    exports: createExportRepository(database),
+    feed: createFeedRepository(database),
+    flags: createFlagRepository(database),
+    health: createHealthRepository(database),
+    invites: createInviteRepository(database),
+    jobs: createJobRepository(database, jobQueue),
+    likes: createLikeRepository(database),
+    map: createMapRepository(database),
+    memberships: createMembershipRepository(database),
+    notifications: createNotificationRepository(database),
+    oneTimeCodes: createOneTimeCodeRepository(database),
+    overview: createOverviewRepository(database),
+    patterns: createPatternRepository(database),
+    people: createPeopleRepository(database),
+    photos: createPhotoRepository(database),
+    projects: createProjectRepository(database),
+    questionnaires: createQuestionnaireRepository(database),
+    responses: createResponseRepository(database),
+    sessions: createSessionRepository(database),
+    traces: createTraceRepository(database),
+    users: createUserRepository(database),
+  };
+}
+
+export type Repositories = ReturnType<typeof createRepositories>;

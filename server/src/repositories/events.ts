@@ -1,0 +1,5 @@
+import type { Database } from '../database/database';
+
+export function createEventRepository(_database: Database) {
+  return {};
+}

@@ -1,0 +1,19 @@
+import type PgBoss from 'pg-boss';
+
+import type { Database } from '../database/database';
+
+export function createJobRepository(database: Database, jobQueue: PgBoss) {
+  return {
+    /** Queues a run of job `name` for the row `id`. In a transaction, it commits with that row. */
+    async enqueue(name: string, id: string): Promise<void> {
+      const db: PgBoss.Db = {
+        executeSql: async (text, values) => ({ rows: await database.queryRows(text, values) }),
+      };
+
+      const jobId = await jobQueue.send(name, { id }, { db });
+      if (jobId === null) {
+        throw new Error(`Job queue ${name} does not exist; run "npm run migrate"`);
+      }
+    },
+  };
+}

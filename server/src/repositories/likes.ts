@@ -1,0 +1,5 @@
+import type { Database } from '../database/database';
+
+export function createLikeRepository(_database: Database) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { IRouter } from 'express';
+
+import type { Dependencies } from '../dependencies';
+
+export function registerChallengeRoutes(_router: IRouter, _dependencies: Dependencies): void {}

@@ -1,0 +1,5 @@
+import type { IRouter } from 'express';
+
+import type { Dependencies } from '../dependencies';
+
+export function registerResponseRoutes(_router: IRouter, _dependencies: Dependencies): void {}

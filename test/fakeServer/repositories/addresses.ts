@@ -1,0 +1,3 @@
+export function createAddressRepository(_tables) {
+  return {};
+}

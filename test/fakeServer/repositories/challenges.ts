@@ -1,0 +1,3 @@
+export function createChallengeRepository(_tables) {
+  return {};
+}

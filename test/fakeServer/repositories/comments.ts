@@ -1,0 +1,3 @@
+export function createCommentRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function countContributions(_tables, _projectId) {
+  return { contributionCount: 0, completedCount: 0 };
+}

@@ -1,0 +1,3 @@
+export function createContributionRepository(_tables) {
+  return {};
+}

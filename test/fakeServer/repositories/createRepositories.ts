@@ -1,0 +1,59 @@
+import { createAddressRepository } from './addresses';
+import { createBlockRepository } from './blocks';
+import { createChallengeRepository } from './challenges';
+import { createCommentRepository } from './comments';
+import { createContributionRepository } from './contributions';
+import { createEventRepository } from './events';
+import { createExportRepository } from './exports';
+import { createFeedRepository } from './feed';
+import { createFlagRepository } from './flags';
+import { createHealthRepository } from './health';
+import { createInviteRepository } from './invites';
+import { createJobRepository } from './jobs';
+import { createLikeRepository } from './likes';
+import { createMapRepository } from './map';
+import { createMembershipRepository } from './memberships';
+import { createNotificationRepository } from './notifications';
+import { createOneTimeCodeRepository } from './oneTimeCodes';
+import { createOverviewRepository } from './overview';
+import { createPatternRepository } from './patterns';
+import { createPeopleRepository } from './people';
+import { createPhotoRepository } from './photos';
+import { createProjectRepository } from './projects';
+import { createQuestionnaireRepository } from './questionnaires';
+import { createResponseRepository } from './responses';
+import { createSessionRepository } from './sessions';
+import { createTraceRepository } from './traces';
+import { createUserRepository } from './users';
+
+export function createRepositories(tables) {
+  return {
+    addresses: createAddressRepository(tables),
+    blocks: createBlockRepository(tables),
+    challenges: createChallengeRepository(tables),
+    comments: createCommentRepository(tables),
+    contributions: createContributionRepository(tables),
+    events: createEventRepository(tables),
+    exports: createExportRepository(tables),
+    feed: createFeedRepository(tables),
+    flags: createFlagRepository(tables),
+    health: createHealthRepository(tables),
+    invites: createInviteRepository(tables),
+    jobs: createJobRepository(tables),
+    likes: createLikeRepository(tables),
+    map: createMapRepository(tables),
+    memberships: createMembershipRepository(tables),
+    notifications: createNotificationRepository(tables),
+    oneTimeCodes: createOneTimeCodeRepository(tables),
+    overview: createOverviewRepository(tables),
+    patterns: createPatternRepository(tables),
+    people: createPeopleRepository(tables),
+    photos: createPhotoRepository(tables),
+    projects: createProjectRepository(tables),
+    questionnaires: createQuestionnaireRepository(tables),
+    responses: createResponseRepository(tables),
+    sessions: createSessionRepository(tables),
+    traces: createTraceRepository(tables),
+    users: createUserRepository(tables),
+  };
+}

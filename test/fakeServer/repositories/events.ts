@@ -1,0 +1,3 @@
+export function createEventRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createExportRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFeedRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFlagRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createHealthRepository(_tables) {
+  return { checkConnection: async () => {} };
+}

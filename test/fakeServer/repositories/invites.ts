@@ -1,0 +1,3 @@
+export function createInviteRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createLikeRepository(_tables) {
+  return {};
+}

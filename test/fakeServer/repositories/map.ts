@@ -1,0 +1,3 @@
+export function createMapRepository(_tables) {
+  return {};
+}

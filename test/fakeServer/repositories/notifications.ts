@@ -1,0 +1,3 @@
+export function createNotificationRepository(_tables) {
+  return {};
+}

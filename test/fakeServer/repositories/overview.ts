@@ -1,0 +1,3 @@
+export function createOverviewRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createPatternRepository(_tables) {
+  return {};
+}

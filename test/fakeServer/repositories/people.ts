@@ -1,0 +1,3 @@
+export function createPeopleRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createQuestionnaireRepository(_tables) {
+  return {};
+}

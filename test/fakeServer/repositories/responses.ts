@@ -1,0 +1,3 @@
+export function createResponseRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTraceRepository(_tables) {
+  return {};
+}

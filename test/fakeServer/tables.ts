@@ -1,0 +1,33 @@
+/** One array of rows for each database table, with the column names in camel case. */
+export function createTables() {
+  return {
+    addresses: [],
+    bans: [],
+    blocks: [],
+    challengeParticipations: [],
+    challenges: [],
+    comments: [],
+    contributions: [],
+    events: [],
+    flags: [],
+    invites: [],
+    jobs: [],
+    likes: [],
+    memberships: [],
+    notifications: [],
+    oneTimeCodes: [],
+    organiserGrants: [],
+    patternCells: [],
+    photoAttachments: [],
+    photos: [],
+    projects: [],
+    questionnaires: [],
+    responses: [],
+    reviews: [],
+    rsvps: [],
+    sessions: [],
+    supportMessages: [],
+    traces: [],
+    users: [],
+  };
+}
