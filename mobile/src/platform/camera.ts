@@ -7,7 +7,7 @@ export interface PhotoCameraHandle {
   takePhoto: () => Promise<string>;
 }
 
-interface CameraViewProps {
+export interface CameraViewProps {
   isActive: boolean;
   /** Called when the device has no usable back camera. */
   onUnavailable: () => void;

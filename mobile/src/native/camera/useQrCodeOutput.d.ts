@@ -1,0 +1,2 @@
+// Metro resolves the .android or .ios file. Both export this signature.
+export { useQrCodeOutput } from './useQrCodeOutput.ios';
