@@ -20,6 +20,7 @@ import { registerFeedRoutes } from './routes/feed';
 import { registerFlagRoutes } from './routes/flags';
 import { registerHealthRoutes } from './routes/health';
 import { registerInviteRoutes } from './routes/invites';
+import { registerLegalPageRoutes } from './routes/legalPages';
 import { registerLikeRoutes } from './routes/likes';
 import { registerMapRoutes } from './routes/map';
 import { registerMeRoutes } from './routes/me';
@@ -27,6 +28,7 @@ import { registerMediaRoutes } from './routes/media';
 import { registerMemberRoutes } from './routes/members';
 import { registerNotificationRoutes } from './routes/notifications';
 import { registerOverviewRoutes } from './routes/overview';
+import { registerPageAssetRoutes } from './routes/pageAssets';
 import { registerPatternRoutes } from './routes/patterns';
 import { registerPeopleRoutes } from './routes/people';
 import { registerProjectPageRoutes } from './routes/projectPages';
@@ -34,6 +36,7 @@ import { registerProjectRoutes } from './routes/projects';
 import { registerQuestionnaireRoutes } from './routes/questionnaires';
 import { registerResponseRoutes } from './routes/responses';
 import { registerTraceRoutes } from './routes/traces';
+import { registerWellKnownRoutes } from './routes/wellKnown';
 
 /**
  * Returns the HTTP API. All routes share one router, because a request waits one turn of the event
@@ -48,7 +51,10 @@ export function createApp(dependencies: Dependencies): Express {
 
   registerHealthRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
+  registerWellKnownRoutes(app, dependencies);
   registerProjectPageRoutes(app, dependencies);
+  registerLegalPageRoutes(app, dependencies);
+  registerPageAssetRoutes(app);
 
   // Every route below needs a bearer token.
   app.use(requireAuthentication(dependencies), guardWrites(dependencies), parseJsonBody);

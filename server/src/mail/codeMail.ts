@@ -72,12 +72,12 @@ export function composeCodeMail(
     text: `${instruction}\n\n${code}\n\n${footnote}\n`,
     html: `<!doctype html>
 <html lang="${language}">
-<body style="margin:0;padding:24px;background:#f4f8f7;color:#14302e;font:16px/1.5 system-ui,sans-serif">
+<body style="margin:0;padding:24px;background:#f8f9fa;font:16px/1.5 system-ui,sans-serif">
 <div style="max-width:420px;margin:auto;padding:32px;border-radius:20px;background:#fff">
-<p style="margin:0 0 16px;font-size:24px;font-weight:700;color:#0b7a70">Nabura</p>
+<p style="margin:0 0 16px;font-size:24px;font-weight:700;color:#00707a">Nabura</p>
 <p style="margin:0">${instruction}</p>
-<p style="margin:20px 0;padding:16px;border-radius:14px;background:#dff7f3;font-size:32px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>
-<p style="margin:0;font-size:14px;color:#526b68">${footnote}</p>
+<p style="margin:20px 0;padding:16px;border-radius:14px;background:#ddf8f4;font-size:32px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>
+<p style="margin:0;font-size:14px;color:#5b636e">${footnote}</p>
 </div>
 </body>
 </html>`,

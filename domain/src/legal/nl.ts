@@ -1,0 +1,97 @@
+import type { LegalDocuments } from './document';
+
+export const DUTCH_DOCUMENTS: LegalDocuments = {
+  privacy: {
+    title: 'Privacyverklaring',
+    introduction:
+      'Nabura bewaart wat nodig is om mee te doen, en niet meer. Er zijn geen advertenties en je gegevens worden nooit verkocht.',
+    sections: [
+      {
+        heading: 'Wat we bewaren',
+        paragraphs: [
+          'Je e-mailadres, je naam, je profielfoto als je die toevoegt, en je instellingen. We bewaren ook wat je in de app doet: projecten waaraan je meedoet, bijdragen, reacties, likes, antwoorden, routes, aanmeldingen voor evenementen, rapportages, blokkeringen en berichten aan support.',
+          'Daarmee leveren we de dienst waarvoor je je hebt aangemeld. Verborgen gegevens, zoals de locatie, halen we uit elke foto.',
+        ],
+      },
+      {
+        heading: 'Wie wat ziet',
+        paragraphs: [
+          'Iedereen die is ingelogd ziet je naam, je profielfoto, je bijdragen en reacties, en naar welke evenementen je (misschien) gaat. Andere gebruikers zien je e-mailadres nooit, ook organisatoren niet.',
+          'Organisatoren zien wie aan hun project meedoet en kunnen de bijdragen en de antwoorden op vragenlijsten exporteren. Bij je antwoorden staat een code in plaats van je naam, tenzij je veldwerker bent.',
+        ],
+      },
+      {
+        heading: 'Je locatie',
+        paragraphs: [
+          'Nabura gebruikt je locatie alleen als de app open is. Om te vinden wat dichtbij is, stuurt je telefoon een positie die is afgerond op ongeveer een kilometer. Die bewaren we niet. Een speld die je bij een bijdrage of antwoord zet, bewaren we wel precies.',
+          'Je staat alleen bij mensen in de buurt als je zelf aanzet dat buren je mogen vinden.',
+        ],
+      },
+      {
+        heading: 'Je routes',
+        paragraphs: [
+          'Privacyzones blijven op je telefoon en worden uit een route geknipt voordat die wordt verstuurd. Geen andere gebruiker kan je routes openen, maar de beheerders van de server kunnen lezen wat is verstuurd.',
+          'Buurtpatronen tonen een plek pas als er minstens drie mensen langs zijn gekomen. Je notities bij een tocht worden nooit gedeeld.',
+        ],
+      },
+      {
+        heading: 'Andere bedrijven',
+        paragraphs: [
+          'Mapbox levert de kaart en ziet daardoor je IP-adres en het gebied dat je bekijkt. Een e-maildienst bezorgt inlogcodes en berichten aan support. Gebruiksstatistieken voor Mapbox en crashrapporten voor Firebase Crashlytics van Google worden alleen verstuurd als je dat goedvindt. Je kunt dat wijzigen in Instellingen.',
+        ],
+      },
+      {
+        heading: 'Hoe lang we het bewaren',
+        paragraphs: [
+          'We bewaren je gegevens tot je ze verwijdert. Een bijdrage of reactie die je verwijdert, verdwijnt meteen en wordt na 30 dagen gewist.',
+          'Verwijder je je account, dan wissen we je profiel, routes, antwoorden en andere persoonsgegevens binnen 30 dagen. Je bijdragen en reacties blijven staan onder ‘voormalig lid’, tenzij je ook die laat verwijderen.',
+        ],
+      },
+      {
+        heading: 'Je rechten',
+        paragraphs: [
+          'In Instellingen kun je je profiel aanpassen, je gegevens downloaden en je account verwijderen. Neem contact op met support om bezwaar te maken, het gebruik van je gegevens te beperken of een vraag te stellen. Je kunt ook een klacht indienen bij de privacytoezichthouder van je land.',
+        ],
+      },
+    ],
+  },
+  rules: {
+    title: 'Huisregels',
+    introduction:
+      'Je praat hier met je buren. Door Nabura te gebruiken ga je akkoord met deze regels.',
+    sections: [
+      {
+        heading: 'Wees aardig',
+        paragraphs: [
+          'Heb kritiek op ideeën, niet op mensen. Voor bedreiging, pesten, haat of discriminatie is hier geen plaats.',
+        ],
+      },
+      {
+        heading: 'Houd het lokaal en eerlijk',
+        paragraphs: [
+          'Schrijf over je buurt. Geen reclame of spam, geen valse meldingen, en doe je niet voor als iemand anders. Gebruik één account.',
+        ],
+      },
+      {
+        heading: 'Respecteer privacy',
+        paragraphs: [
+          'Deel geen adressen, kentekens of herkenbare gezichten van anderen zonder hun toestemming. Plaats alleen teksten en foto’s die je mag delen. Organisatoren mogen ze gebruiken in verslagen over hun project.',
+        ],
+      },
+      {
+        heading: 'Houd het veilig',
+        paragraphs: [
+          'Illegale, seksuele of gewelddadige inhoud is verboden. Alles wat kinderen misbruikt of uitbuit, wordt verwijderd en gemeld bij de autoriteiten.',
+          'Nabura is geen hulpdienst. Is iemand in gevaar, bel dan 112.',
+        ],
+      },
+      {
+        heading: 'Als er iets mis is',
+        paragraphs: [
+          'Je kunt een bijdrage, reactie of persoon rapporteren, en je kunt iedereen blokkeren. Rapportages gaan naar de organisatoren van het project en naar support.',
+          'Organisatoren kunnen inhoud verbergen en mensen uit hun project weren. Wordt iets van jou verborgen, dan zie je waarom. Ben je het er niet mee eens, neem dan contact op met support.',
+        ],
+      },
+    ],
+  },
+};

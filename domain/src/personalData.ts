@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+/** Body of `POST /me/deletion-request`, which returns the marked `User`. */
+export const deletionRequestSchema = z.object({
+  /** Deletes the user's contributions and comments, instead of keeping them without an author. */
+  shouldDeleteContent: z.boolean().default(false),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+/** Query of `GET /me/export`. The zip holds the JSON document and the user's photos. */
+export const personalDataQuerySchema = z.object({
+  format: z.enum(['json', 'zip']).default('json'),
+});
