@@ -18,7 +18,8 @@ CREATE TABLE users (
   muted_notification_categories text[] NOT NULL DEFAULT '{}',
   terms_accepted_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,
-  deletion_requested_at timestamptz(3)
+  deletion_requested_at timestamptz(3),
+  should_delete_content boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 

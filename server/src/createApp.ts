@@ -14,6 +14,7 @@ import { registerBlockRoutes } from './routes/blocks';
 import { registerChallengeRoutes } from './routes/challenges';
 import { registerCommentRoutes } from './routes/comments';
 import { registerContributionRoutes } from './routes/contributions';
+import { registerDeletionPageRoutes } from './routes/deletionPages';
 import { registerEventRoutes } from './routes/events';
 import { registerExportRoutes } from './routes/exports';
 import { registerFeedRoutes } from './routes/feed';
@@ -35,6 +36,7 @@ import { registerProjectPageRoutes } from './routes/projectPages';
 import { registerProjectRoutes } from './routes/projects';
 import { registerQuestionnaireRoutes } from './routes/questionnaires';
 import { registerResponseRoutes } from './routes/responses';
+import { registerSupportMessageRoutes } from './routes/supportMessages';
 import { registerTraceRoutes } from './routes/traces';
 import { registerWellKnownRoutes } from './routes/wellKnown';
 
@@ -54,6 +56,7 @@ export function createApp(dependencies: Dependencies): Express {
   registerWellKnownRoutes(app, dependencies);
   registerProjectPageRoutes(app, dependencies);
   registerLegalPageRoutes(app, dependencies);
+  registerDeletionPageRoutes(app, dependencies);
   registerPageAssetRoutes(app);
 
   // Every route below needs a bearer token.
@@ -70,6 +73,7 @@ export function createApp(dependencies: Dependencies): Express {
   registerOverviewRoutes(app, dependencies);
   registerMeRoutes(app, dependencies);
   registerBlockRoutes(app, dependencies);
+  registerSupportMessageRoutes(app, dependencies);
   registerProjectRoutes(app, dependencies);
   registerMemberRoutes(app, dependencies);
   registerInviteRoutes(app, dependencies);

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { registerEraseAccountsCommand } from './eraseAccounts';
 import { registerGrantOrganiserCommand } from './grantOrganiser';
 import { registerImportAddressesCommand } from './importAddresses';
 import { runCommand } from './runCommand';
@@ -8,5 +9,6 @@ const program = new Command('npm run admin --').description('Operator commands f
 
 registerGrantOrganiserCommand(program);
 registerImportAddressesCommand(program);
+registerEraseAccountsCommand(program);
 
 runCommand(() => program.parseAsync());

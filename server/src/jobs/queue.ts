@@ -6,7 +6,7 @@ import type { Dependencies } from '../dependencies';
 
 export interface Job {
   name: string;
-  /** A cron expression in UTC. A job without one runs when a service enqueues it. */
+  /** A cron expression in UTC. A job also runs whenever a service enqueues it. */
   schedule?: string;
   /** Must be idempotent: it runs again when it throws. `id` is empty in a scheduled run. */
   run: (dependencies: Dependencies, id: string) => Promise<unknown>;

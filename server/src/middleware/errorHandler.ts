@@ -1,9 +1,9 @@
 import { ERROR_STATUS_BY_CODE } from '@nabura/domain/errors';
 import type { ErrorBody } from '@nabura/domain/errors';
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { isDatabaseUnavailable } from '../database/failures';
+import { isDatabaseUnavailable, isMissingReference } from '../database/failures';
 import { ApiError } from '../errors';
 
 /** Express and its body parsers set `status` on the errors that a bad request causes. */
@@ -27,6 +27,9 @@ function toApiError(error: RequestError): ApiError {
   if (error.status === 400) {
     return new ApiError('invalid_input', `The request is malformed: ${error.message}`);
   }
+  if (isMissingReference(error)) {
+    return new ApiError('not_found', 'A resource that the request refers to has been deleted');
+  }
   if (isDatabaseUnavailable(error)) {
     return new ApiError('service_unavailable', 'The database is unavailable');
   }
@@ -36,17 +39,22 @@ function toApiError(error: RequestError): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
+/** Returns what the caller may know about `error`, and logs it when the server is at fault. */
+export function reportError(logger: Logger, request: Request, error: RequestError): ApiError {
+  const apiError = toApiError(error);
+  if (ERROR_STATUS_BY_CODE[apiError.code] >= 500) {
+    logger.error({ error, method: request.method, route: request.route?.path }, 'Request failed');
+  }
+  return apiError;
+}
+
 export const rejectUnknownRoute: RequestHandler = request => {
   throw new ApiError('not_found', `No ${request.method} route matches this path`);
 };
 
 export function handleErrors(logger: Logger): ErrorRequestHandler {
   return (error: RequestError, request, response, _next) => {
-    const { code, message, details } = toApiError(error);
-    const status = ERROR_STATUS_BY_CODE[code];
-    if (status >= 500) {
-      logger.error({ error, method: request.method, route: request.route?.path }, 'Request failed');
-    }
+    const { code, message, details } = reportError(logger, request, error);
 
     // Ending a partly sent download normally would make it look complete.
     if (response.headersSent) {
@@ -58,6 +66,6 @@ export function handleErrors(logger: Logger): ErrorRequestHandler {
       response.setHeader('Retry-After', details.retryAfterSeconds);
     }
     const body: ErrorBody = { error: { code, message, fields: details.fields } };
-    response.status(status).type('json').json(body);
+    response.status(ERROR_STATUS_BY_CODE[code]).type('json').json(body);
   };
 }

@@ -6,6 +6,7 @@ import { createBlockRepository } from './blocks';
 import { createChallengeRepository } from './challenges';
 import { createCommentRepository } from './comments';
 import { createContributionRepository } from './contributions';
+import { createErasureRepository } from './erasure';
 import { createEventRepository } from './events';
 import { createExportRepository } from './exports';
 import { createFeedRepository } from './feed';
@@ -26,6 +27,7 @@ import { createProjectRepository } from './projects';
 import { createQuestionnaireRepository } from './questionnaires';
 import { createResponseRepository } from './responses';
 import { createSessionRepository } from './sessions';
+import { createSupportMessageRepository } from './supportMessages';
 import { createTraceRepository } from './traces';
 import { createUserRepository } from './users';
 
@@ -36,6 +38,7 @@ export function createRepositories(database: Database, jobQueue: PgBoss) {
     challenges: createChallengeRepository(database),
     comments: createCommentRepository(database),
     contributions: createContributionRepository(database),
+    erasure: createErasureRepository(database),
     events: createEventRepository(database),
     exports: createExportRepository(database),
     feed: createFeedRepository(database),
@@ -56,6 +59,7 @@ export function createRepositories(database: Database, jobQueue: PgBoss) {
     questionnaires: createQuestionnaireRepository(database),
     responses: createResponseRepository(database),
     sessions: createSessionRepository(database),
+    supportMessages: createSupportMessageRepository(database),
     traces: createTraceRepository(database),
     users: createUserRepository(database),
   };

@@ -13,6 +13,8 @@ interface Photo {
   owners: PhotoOwner[];
 }
 
+const IS_UNATTACHED = 'NOT EXISTS (SELECT FROM photo_attachments WHERE photo_key = photos.key)';
+
 export function createPhotoRepository(database: Database) {
   return {
     findByKey(key: string): Promise<Photo | null> {
@@ -38,7 +40,7 @@ export function createPhotoRepository(database: Database) {
     async attach(owner: PhotoOwner, keys: string[], uploaderId: string): Promise<string[]> {
       const rows = await database.queryRows<{ key: string }>(
         `WITH uploads AS (
-           SELECT key FROM photos WHERE key = ANY($3) AND uploader_id = $4 FOR KEY SHARE
+           SELECT key FROM photos WHERE key = ANY($3) AND uploader_id = $4 FOR SHARE
          ), attachments AS (
            INSERT INTO photo_attachments (photo_key, owner_type, owner_id)
            SELECT key, $1, $2 FROM uploads
@@ -56,6 +58,25 @@ export function createPhotoRepository(database: Database) {
         'DELETE FROM photo_attachments WHERE owner_type = $1 AND owner_id = ANY($2)',
         [ownerType, ownerIds],
       );
+    },
+
+    /** Without an uploader a photo cannot be attached, so its files can be deleted safely. */
+    async clearUploaderOfUnattached(uploadedBefore: string): Promise<void> {
+      await database.execute(
+        `UPDATE photos SET uploader_id = NULL WHERE created_at < $1 AND ${IS_UNATTACHED}`,
+        [uploadedBefore],
+      );
+    },
+
+    async listOrphanedKeys(): Promise<string[]> {
+      const rows = await database.queryRows<{ key: string }>(
+        `SELECT key FROM photos WHERE uploader_id IS NULL AND ${IS_UNATTACHED}`,
+      );
+      return rows.map(row => row.key);
+    },
+
+    async delete(key: string): Promise<void> {
+      await database.execute('DELETE FROM photos WHERE key = $1', [key]);
     },
   };
 }

@@ -69,3 +69,12 @@ export async function refreshSession(
 export async function signOut({ repositories }: Dependencies, refreshToken: string): Promise<void> {
   await repositories.sessions.deleteByToken(hashToken(refreshToken));
 }
+
+export async function deleteExpiredCredentials({
+  clock,
+  repositories,
+}: Dependencies): Promise<void> {
+  const now = getTimestamp(clock);
+  await repositories.oneTimeCodes.deleteExpired(now);
+  await repositories.sessions.deleteExpired(now);
+}

@@ -3,6 +3,7 @@ import { createBlockRepository } from './blocks';
 import { createChallengeRepository } from './challenges';
 import { createCommentRepository } from './comments';
 import { createContributionRepository } from './contributions';
+import { createErasureRepository } from './erasure';
 import { createEventRepository } from './events';
 import { createExportRepository } from './exports';
 import { createFeedRepository } from './feed';
@@ -23,6 +24,7 @@ import { createProjectRepository } from './projects';
 import { createQuestionnaireRepository } from './questionnaires';
 import { createResponseRepository } from './responses';
 import { createSessionRepository } from './sessions';
+import { createSupportMessageRepository } from './supportMessages';
 import { createTraceRepository } from './traces';
 import { createUserRepository } from './users';
 
@@ -33,6 +35,7 @@ export function createRepositories(tables) {
     challenges: createChallengeRepository(tables),
     comments: createCommentRepository(tables),
     contributions: createContributionRepository(tables),
+    erasure: createErasureRepository(tables),
     events: createEventRepository(tables),
     exports: createExportRepository(tables),
     feed: createFeedRepository(tables),
@@ -53,6 +56,7 @@ export function createRepositories(tables) {
     questionnaires: createQuestionnaireRepository(tables),
     responses: createResponseRepository(tables),
     sessions: createSessionRepository(tables),
+    supportMessages: createSupportMessageRepository(tables),
     traces: createTraceRepository(tables),
     users: createUserRepository(tables),
   };
