@@ -33,6 +33,8 @@ export function createPool(config: Config, logger: Logger): Pool {
     ...getConnectionOptions(config),
     max: config.databasePoolSize,
     types: createTypeParsers(),
+    // PostGIS functions have high cost estimates, for which JIT compiles longer than they run.
+    options: '-c jit=off',
   });
 
   // An `error` event without a listener ends the process. A client emits one while it is checked
