@@ -1,0 +1,91 @@
+@import './fonts.css';
+@import './systemUi/systemUi.css';
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+  font-family: Roboto, sans-serif;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+#app {
+  display: flex;
+  height: 100%;
+  overflow: clip;
+}
+
+/* react-native-safe-area-context reads the insets from the padding of this hidden element. */
+body > div[style*='safe-area-inset-top'] {
+  padding: 47px 0 34px !important;
+}
+
+/* react-native-web's class for `overflow: hidden`. A browser scrolls such a view on focus. */
+#app .r-overflow-1udh08x {
+  overflow: clip;
+}
+
+#splash {
+  background: light-dark(#ffffff, #101214) url('../../mobile/src/assets/mark.svg') center / 96px
+    no-repeat;
+}
+
+.fill {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+}
+
+.cover {
+  object-fit: cover;
+}
+
+.contain {
+  object-fit: contain;
+}
+
+.date-picker {
+  align-self: center;
+  margin: 24px;
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 12px;
+  background: light-dark(#eceff1, #2b3137);
+  font: 22px Roboto;
+}
+
+.map {
+  isolation: isolate;
+}
+
+.map-canvas {
+  height: 100%;
+}
+
+.map-attribution {
+  position: absolute;
+  inset-inline: 0;
+  display: flex;
+  justify-content: space-between;
+  margin: 8px;
+  color: light-dark(#5b636e, #a9b2bc);
+  font: 700 12px/16px Roboto;
+  pointer-events: none;
+}
+
+.map-attribution-icon {
+  width: 16px;
+  border-radius: 50%;
+  box-shadow: inset 0 0 0 1.5px;
+  text-align: center;
+}

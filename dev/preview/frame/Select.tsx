@@ -1,0 +1,21 @@
+interface SelectProps<Value extends string> {
+  label: string;
+  value: Value;
+  labelByValue: Record<Value, string>;
+  onChange: (value: Value) => void;
+}
+
+export function Select<Value extends string>(props: SelectProps<Value>) {
+  return (
+    <label>
+      {props.label}
+      <select value={props.value} onChange={event => props.onChange(event.target.value as Value)}>
+        {Object.entries<string>(props.labelByValue).map(([value, label]) => (
+          <option key={value} value={value}>
+            {label}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}

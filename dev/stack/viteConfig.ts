@@ -1,0 +1,58 @@
+import path from 'node:path';
+
+import { transformAsync } from '@babel/core';
+import type { InlineConfig, Plugin } from 'vite';
+
+import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../paths';
+
+/** `.web.*` comes first so that third-party packages find their own browser files. */
+const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+/** Some React Native packages publish JSX in `.js` files. */
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+
+/** Reanimated finds the dependencies of an animation through this Babel plugin. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: { id: /\/mobile\/src\/.*\.tsx?$/, code: 'react-native-reanimated' },
+    handler: async (code, filename) => {
+      const result = await transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        retainLines: true,
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return { code: result?.code ?? code, map: null };
+    },
+  },
+};
+
+export async function createViteConfig(linkHost: string): Promise<InlineConfig> {
+  const { default: createReactPlugin } = await import('@vitejs/plugin-react');
+
+  return {
+    configFile: false,
+    root: path.join(ROOT_DIRECTORY, 'dev/preview'),
+    // Vite and its plugins recognise prebundled dependencies by `node_modules` in the path.
+    cacheDir: path.join(DATA_DIRECTORY, 'node_modules/.vite'),
+    logLevel: 'warn',
+    clearScreen: false,
+    plugins: [createReactPlugin(), workletsPlugin],
+    define: { __DEV__: 'true', global: 'globalThis', LINK_HOST: JSON.stringify(linkHost) },
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
+    },
+    build: {
+      minify: false,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: { moduleTypes: MODULE_TYPES },
+    },
+  };
+}
