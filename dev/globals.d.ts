@@ -1,6 +1,10 @@
-/** Defined by the Vite configuration. */
-declare const LINK_HOST: string;
+import 'react-native';
 
-// This project checks app and server modules together. Unless this overload is loaded first, React
-// Native's, which returns a number, takes precedence over Node's in the server's files.
-declare function setTimeout(callback: () => void, delayMs: number): NodeJS.Timeout;
+declare global {
+  /** Defined by the Vite configuration. */
+  const LINK_HOST: string;
+
+  // This project checks app and server modules together. The last declaration takes precedence,
+  // and React Native's returns a number where the server expects Node's timer.
+  function setTimeout(callback: () => void, delayMs: number): NodeJS.Timeout & number;
+}

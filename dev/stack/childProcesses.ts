@@ -6,7 +6,7 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 
 import { ROOT_DIRECTORY } from '../paths';
 import type { Backend } from './backend';
-import { LOOPBACK_HOST } from './ports';
+import { PHONE_SERVICES_HOST } from './ports';
 
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 200;
@@ -30,7 +30,7 @@ function startNodeProcess(commandArguments: string[], options: SpawnOptions): St
 export function startApiProcess({ environment }: Backend): StopProcess {
   return startNodeProcess(
     [require.resolve('tsx/cli'), 'watch', '--clear-screen=false', 'server/src/main.ts'],
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, ...environment } },
+    { cwd: ROOT_DIRECTORY, env: { ...process.env, ...environment, HOST: PHONE_SERVICES_HOST } },
   );
 }
 
@@ -41,7 +41,7 @@ export function startMetroProcess(port: number): StopProcess {
       'start',
       '--no-interactive',
       '--host',
-      LOOPBACK_HOST,
+      PHONE_SERVICES_HOST,
       '--port',
       String(port),
     ],

@@ -2,8 +2,11 @@ import getPort from 'get-port';
 
 import { SetupError } from './SetupError';
 
-/** Every development server listens here only, because the test logins need no secret. */
+/** The preview and the inbox listen here only, because the test logins need no secret. */
 export const LOOPBACK_HOST = '127.0.0.1';
+
+/** Where the API and Metro listen. A phone on the local network needs `HOST=0.0.0.0`. */
+export const PHONE_SERVICES_HOST = process.env.HOST ?? LOOPBACK_HOST;
 
 export function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;
