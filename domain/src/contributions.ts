@@ -27,6 +27,8 @@ export const CONTRIBUTION_TITLE_MAX_LENGTH = 80;
 export const CONTRIBUTION_DESCRIPTION_MAX_LENGTH = 2000;
 export const ADDRESS_MAX_LENGTH = 200;
 export const SIMILAR_CONTRIBUTION_RADIUS_M = 100;
+export const SIMILAR_CONTRIBUTION_COUNT = 3;
+export const POPULAR_CONTRIBUTION_COUNT = 10;
 
 const titleSchema = createTextSchema(CONTRIBUTION_TITLE_MIN_LENGTH, CONTRIBUTION_TITLE_MAX_LENGTH);
 
@@ -122,8 +124,11 @@ export type SimilarContributionQuery = z.infer<typeof similarContributionQuerySc
 
 /** Query of `GET /contributions/search`. */
 export const contributionSearchQuerySchema = pageQuerySchema.extend({ q: searchTextSchema });
+export type ContributionSearchQuery = z.infer<typeof contributionSearchQuerySchema>;
 
-/** Returns whether contributions of `type` ask for action, and so can get an official reply. */
+/** The types that ask for action, and so can get an official reply. */
+export const REVIEWABLE_TYPES: readonly ContributionType[] = ['idea', 'report'];
+
 export function isReviewableType(type: ContributionType): boolean {
-  return type === 'idea' || type === 'report';
+  return REVIEWABLE_TYPES.includes(type);
 }

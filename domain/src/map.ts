@@ -7,6 +7,8 @@ import { projectSchema } from './projects';
 
 /** With more contributions than this in the bbox, `GET /map` returns clusters instead of pins. */
 export const MAP_MAX_PIN_COUNT = 500;
+/** `GET /map` returns the zones of this many projects at most, the newest first. */
+export const MAP_MAX_ZONE_COUNT = 100;
 
 export const mapQuerySchema = z.object({
   bbox: boundingBoxParameterSchema,

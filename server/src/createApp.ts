@@ -13,6 +13,7 @@ import { registerAuthRoutes } from './routes/auth';
 import { registerBlockRoutes } from './routes/blocks';
 import { registerChallengeRoutes } from './routes/challenges';
 import { registerCommentRoutes } from './routes/comments';
+import { registerContributionListRoutes } from './routes/contributionLists';
 import { registerContributionRoutes } from './routes/contributions';
 import { registerDeletionPageRoutes } from './routes/deletionPages';
 import { registerEventRoutes } from './routes/events';
@@ -64,6 +65,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   registerFeedRoutes(app, dependencies);
   registerMapRoutes(app, dependencies);
+  registerContributionListRoutes(app, dependencies);
   registerContributionRoutes(app, dependencies);
   registerCommentRoutes(app, dependencies);
   registerLikeRoutes(app, dependencies);

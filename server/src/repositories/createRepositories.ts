@@ -5,7 +5,9 @@ import { createAddressRepository } from './addresses';
 import { createBlockRepository } from './blocks';
 import { createChallengeRepository } from './challenges';
 import { createCommentRepository } from './comments';
+import { createContributionListRepository } from './contributionLists';
 import { createContributionRepository } from './contributions';
+import { createContributionSearchRepository } from './contributionSearch';
 import { createErasureRepository } from './erasure';
 import { createEventRepository } from './events';
 import { createExportRepository } from './exports';
@@ -37,7 +39,9 @@ export function createRepositories(database: Database, jobQueue: PgBoss) {
     blocks: createBlockRepository(database),
     challenges: createChallengeRepository(database),
     comments: createCommentRepository(database),
+    contributionLists: createContributionListRepository(database),
     contributions: createContributionRepository(database),
+    contributionSearch: createContributionSearchRepository(database),
     erasure: createErasureRepository(database),
     events: createEventRepository(database),
     exports: createExportRepository(database),

@@ -1,9 +1,12 @@
+import { canReadContent } from '@nabura/domain/permissions';
+
 import type { Dependencies } from '../dependencies';
 
 export async function canReadContributionPhotos(
-  _dependencies: Dependencies,
-  _userId: string,
-  _contributionId: string,
+  { repositories }: Dependencies,
+  userId: string,
+  contributionId: string,
 ): Promise<boolean> {
-  return false;
+  const contribution = await repositories.contributions.findAccess(contributionId, userId);
+  return contribution !== null && canReadContent(contribution, contribution.projectAccess, userId);
 }

@@ -1,3 +1,9 @@
-export function countContributions(_tables, _projectId) {
-  return { contributionCount: 0, completedCount: 0 };
+import { matchFields } from '../rows';
+
+export function countContributions(tables, projectId) {
+  const rows = tables.contributions.filter(matchFields({ projectId, status: 'published' }));
+  return {
+    contributionCount: rows.length,
+    completedCount: rows.filter(matchFields({ reviewStatus: 'completed' })).length,
+  };
 }

@@ -2,7 +2,9 @@ import { createAddressRepository } from './addresses';
 import { createBlockRepository } from './blocks';
 import { createChallengeRepository } from './challenges';
 import { createCommentRepository } from './comments';
+import { createContributionListRepository } from './contributionLists';
 import { createContributionRepository } from './contributions';
+import { createContributionSearchRepository } from './contributionSearch';
 import { createErasureRepository } from './erasure';
 import { createEventRepository } from './events';
 import { createExportRepository } from './exports';
@@ -34,7 +36,9 @@ export function createRepositories(tables) {
     blocks: createBlockRepository(tables),
     challenges: createChallengeRepository(tables),
     comments: createCommentRepository(tables),
+    contributionLists: createContributionListRepository(tables),
     contributions: createContributionRepository(tables),
+    contributionSearch: createContributionSearchRepository(tables),
     erasure: createErasureRepository(tables),
     events: createEventRepository(tables),
     exports: createExportRepository(tables),
