@@ -8,6 +8,7 @@ import { SECOND_MS } from '@nabura/domain/time';
 import { createApp } from './createApp';
 import type { ServerDependencies } from './createDependencies';
 import { startListener } from './database/listener';
+import { assertMigrated } from './database/migrationStatus';
 import { JOBS } from './jobs/jobList';
 import { startWorkers } from './jobs/queue';
 import { createSocketHub } from './realtime/hub';
@@ -18,6 +19,9 @@ import { REVOCATION_CHANNEL } from './repositories/sessions';
 
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** Longer than a reverse proxy's usual 60 s, so that it never reuses a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
 export interface RunningServer {
   port: number;
@@ -39,8 +43,9 @@ function listenForNotifications(dependencies: ServerDependencies, hub: SocketHub
       [REVOCATION_CHANNEL]: revokeUser,
     },
     async onConnect() {
+      const userIds = await repositories.sessions.listRevokedUserIds();
+      userIds.forEach(userId => revokedUserIds.add(userId));
       hub.disconnectAll();
-      (await repositories.sessions.listRevokedUserIds()).forEach(revokeUser);
     },
   });
 }
@@ -64,9 +69,13 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, jobQueue } = dependencies;
   const hub = createSocketHub(dependencies);
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies),
+  );
   attachSocketServer(httpServer, hub);
 
+  await assertMigrated(dependencies.pool);
   const stopListener = await listenForNotifications(dependencies, hub);
   await startWorkers(jobQueue, dependencies, jobs);
   await once(httpServer.listen(config.port, config.host), 'listening');

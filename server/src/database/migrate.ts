@@ -1,17 +1,16 @@
-import path from 'node:path';
-
 import { runner } from 'node-pg-migrate';
 
 import { JOBS } from '../jobs/jobList';
 import { installJobQueues } from '../jobs/queue';
+import { MIGRATION_DIRECTORY, MIGRATION_TABLE } from './migrationStatus';
 
 /** Applies the pending migrations, creates the job queues and returns the migrations' names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   const migrations = await runner({
     databaseUrl,
-    dir: path.join(__dirname, '../../migrations'),
+    dir: MIGRATION_DIRECTORY,
     direction: 'up',
-    migrationsTable: 'migrations',
+    migrationsTable: MIGRATION_TABLE,
     singleTransaction: true,
     advisoryLockMode: 'wait',
     log: () => {},

@@ -9,8 +9,15 @@ import type { SocketHub } from './hub';
 
 const AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;
 const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
-const MAX_MESSAGE_BYTE_COUNT = 16 * 1024;
 const MAX_BUFFERED_BYTE_COUNT = 256 * 1024;
+
+const SERVER_OPTIONS = {
+  noServer: true,
+  path: '/ws',
+  maxPayload: 16 * 1024,
+  closeTimeout: 5 * SECOND_MS,
+  clientTracking: false,
+};
 
 function serveSocket(socket: WebSocket, hub: SocketHub): void {
   const connection = hub.acceptConnection({
@@ -50,12 +57,7 @@ function serveSocket(socket: WebSocket, hub: SocketHub): void {
 }
 
 export function attachSocketServer(httpServer: Server, hub: SocketHub): void {
-  const socketServer = new WebSocketServer({
-    noServer: true,
-    path: '/ws',
-    maxPayload: MAX_MESSAGE_BYTE_COUNT,
-    clientTracking: false,
-  });
+  const socketServer = new WebSocketServer(SERVER_OPTIONS);
 
   httpServer.on('upgrade', (request, stream, head) => {
     socketServer.handleUpgrade(request, stream, head, socket => serveSocket(socket, hub));
