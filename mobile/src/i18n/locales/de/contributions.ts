@@ -1,0 +1,4 @@
+export const contributions = {
+  commentCount_one: '{{count}} Kommentar',
+  commentCount_other: '{{count}} Kommentare',
+};

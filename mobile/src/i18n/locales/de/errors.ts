@@ -1,0 +1,33 @@
+export const errors = {
+  invalid_input: 'Etwas stimmt nicht. Bitte prüfe deine Angaben.',
+  photo_unavailable: 'Eines der Fotos ist nicht mehr verfügbar. Füge es erneut hinzu.',
+  unauthenticated: 'Bitte melde dich erneut an.',
+  sign_in_code_invalid:
+    'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
+  forbidden: 'Dafür fehlt dir die Berechtigung.',
+  membership_required: 'Mach zuerst bei diesem Projekt mit.',
+  user_banned: 'Du kannst bei diesem Projekt nicht mehr mitmachen.',
+  account_deleted: 'Dieses Konto wird gelöscht.',
+  not_found: 'Das ist nicht mehr verfügbar.',
+  invite_invalid: 'Einladung nicht mehr gültig',
+  id_conflict: 'Das konnte nicht gespeichert werden. Bitte gib es erneut ein.',
+  project_closed: 'Dieses Projekt ist abgeschlossen.',
+  last_organiser: 'Ein Projekt braucht eine Projektleitung. Ernenne zuerst jemand anderen.',
+  event_closed: 'Diese Veranstaltung ist vorbei oder wurde abgesagt.',
+  challenge_ended: 'Diese Challenge ist beendet.',
+  questionnaire_not_open: 'Dieser Fragebogen ist noch nicht geöffnet.',
+  questionnaire_closed: 'Dieser Fragebogen ist geschlossen.',
+  questionnaire_locked: 'Die Fragen lassen sich nicht mehr ändern, sobald jemand geantwortet hat.',
+  response_exists: 'Du hast diesen Fragebogen schon beantwortet.',
+  payload_too_large: 'Das ist zu groß zum Senden.',
+  unsupported_media_type: 'Diese Art von Bild wird nicht unterstützt. Wähle ein anderes Foto.',
+  rate_limited: 'Das waren viele Versuche. Bitte warte ein paar Minuten.',
+  internal_error: 'Bei uns ist etwas schiefgegangen.',
+  service_unavailable: 'Nabura ist gerade nicht verfügbar.',
+  network_error: 'Wir konnten Nabura nicht erreichen. Prüfe deine Verbindung.',
+  outbox_full:
+    'Zu viel wartet auf den Versand. Geh online oder verwirf etwas unter „Nicht gesendet“.',
+  photo_missing: 'Ein Foto ist nicht mehr auf diesem Handy. Ersetze es unter „Bearbeiten“.',
+  storage_failed:
+    'Das konnte nicht auf deinem Handy gespeichert werden. Schaffe Platz und versuche es erneut.',
+};

@@ -1,0 +1,4 @@
+export const contributions = {
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count}} comments',
+};

@@ -1,0 +1,4 @@
+export const contributions = {
+  commentCount_one: '{{count}} reactie',
+  commentCount_other: '{{count}} reacties',
+};
