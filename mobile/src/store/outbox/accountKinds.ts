@@ -1,0 +1,3 @@
+import type { OutboxKind } from './outboxKind';
+
+export const ACCOUNT_KINDS: OutboxKind[] = [];

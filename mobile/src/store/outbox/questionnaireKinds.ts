@@ -1,0 +1,3 @@
+import type { OutboxKind } from './outboxKind';
+
+export const QUESTIONNAIRE_KINDS: OutboxKind[] = [];
