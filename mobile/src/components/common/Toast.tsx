@@ -1,0 +1,47 @@
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export interface ToastProps {
+  message: string;
+  variant: 'success' | 'error';
+}
+
+export function Toast({ message, variant }: ToastProps) {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + spacing.sm;
+
+  return (
+    <Animated.View role="alert" entering={FadeInUp.duration(200)} style={[styles.toast, { top }]}>
+      <Icon
+        name={variant === 'error' ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+        color="background"
+      />
+      <AppText variant="label" color="background" style={styles.message}>
+        {message}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadow }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.text,
+    boxShadow: shadow,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import mark from '../../assets/mark.png';
+import { spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+
+export function Wordmark() {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.wordmark}>
+      <Image aria-hidden source={mark} style={styles.mark} />
+      <AppText variant="title" color="link" allowFontScaling={false} style={styles.name}>
+        {t('appName')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  mark: { width: 42, height: 42, marginBottom: spacing.md },
+  name: { fontSize: 38, lineHeight: 48, textTransform: 'lowercase' },
+});

@@ -1,0 +1,14 @@
+import type { Project } from '@nabura/domain/projects';
+
+import { projectsApi } from '../store/projectsApi';
+
+/**
+ * Returns the user's projects, or undefined before they have ever loaded. It starts no request,
+ * because `useAccountEffects` keeps the query subscribed.
+ */
+export function useJoinedProjects(): Project[] | undefined {
+  const { projects } = projectsApi.endpoints.listJoinedProjects.useQueryState(undefined, {
+    selectFromResult: ({ data }) => ({ projects: data }),
+  });
+  return projects;
+}
