@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+
+import { usePlatform } from '../context/PlatformContext';
+import { useSession } from '../context/SessionContext';
+import { useAccountEffects } from '../hooks/useAccountEffects';
+import { LegalDocumentScreen } from '../screens/onboarding/LegalDocumentScreen';
+import { accountScreens } from './accountRoutes';
+import { activityScreens, useActivityEffects } from './activityRoutes';
+import { contributionScreens, useContributionEffects } from './contributionRoutes';
+import { createLinking } from './linking';
+import { NavigationRoot } from './NavigationRoot';
+import { projectScreens } from './projectRoutes';
+import { questionnaireScreens, useQuestionnaireEffects } from './questionnaireRoutes';
+import { Stack, STACK_OPTIONS } from './stack';
+import { TabNavigator } from './TabNavigator';
+import { traceScreens, useTraceEffects } from './traceRoutes';
+
+/** A component of its own, so that the state of these hooks renders no screen again. */
+function SignedInEffects() {
+  useAccountEffects();
+  useActivityEffects();
+  useContributionEffects();
+  useQuestionnaireEffects();
+  useTraceEffects();
+  return null;
+}
+
+export function SignedInNavigator() {
+  const { config } = usePlatform();
+  const { linkQueue } = useSession();
+  const linking = useMemo(() => createLinking(config.linkHost, linkQueue), [config, linkQueue]);
+
+  return (
+    <NavigationRoot linking={linking}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+        {accountScreens}
+        {activityScreens}
+        {contributionScreens}
+        {projectScreens}
+        {questionnaireScreens}
+        {traceScreens}
+      </Stack.Navigator>
+      <SignedInEffects />
+    </NavigationRoot>
+  );
+}
