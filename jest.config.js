@@ -58,10 +58,6 @@ module.exports = {
       displayName: 'app',
       testMatch: ['<rootDir>/{mobile/src,test/screens,test/acceptance}/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver',
-      moduleNameMapper: {
-        ...reactNativePreset.moduleNameMapper,
-        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
-      },
       transform: {
         ...reactNativePreset.transform,
         '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${__dirname}/mobile/babel.config.js` }],
