@@ -5,6 +5,8 @@ import type { InlineConfig, Plugin } from 'vite';
 
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../paths';
 
+const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
+
 /** `.web.*` comes first so that third-party packages find their own browser files. */
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
@@ -34,7 +36,7 @@ export async function createViteConfig(linkHost: string): Promise<InlineConfig> 
 
   return {
     configFile: false,
-    root: path.join(ROOT_DIRECTORY, 'dev/preview'),
+    root: PREVIEW_DIRECTORY,
     // Vite and its plugins recognise prebundled dependencies by `node_modules` in the path.
     cacheDir: path.join(DATA_DIRECTORY, 'node_modules/.vite'),
     logLevel: 'warn',
@@ -52,7 +54,10 @@ export async function createViteConfig(linkHost: string): Promise<InlineConfig> 
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        input: ['index.html', 'frame/index.html'].map(page => path.join(PREVIEW_DIRECTORY, page)),
+      },
     },
   };
 }
