@@ -3,6 +3,10 @@ import type { Position } from '@nabura/domain/geometry';
 
 import type { Database } from '../database/database';
 
+export interface Address extends Position {
+  label: string;
+}
+
 /** Returns the SQL expression for the nearest address, which is null when none is in range. */
 export function selectNearestAddress(latParameter: string, lngParameter: string): string {
   return `(
@@ -23,6 +27,16 @@ export function createAddressRepository(database: Database) {
         [lat, lng],
       );
       return row?.label ?? null;
+    },
+
+    /** Returns how many of `addresses` were not stored yet. */
+    insertAll(addresses: Address[]): Promise<number> {
+      return database.execute(
+        `INSERT INTO addresses (lat, lng, label)
+         SELECT * FROM json_to_recordset($1) AS (lat float, lng float, label text)
+         ON CONFLICT DO NOTHING`,
+        [JSON.stringify(addresses)],
+      );
     },
   };
 }
