@@ -5,7 +5,8 @@ import http from 'node:http';
 import { systemClock } from '../../server/src/clock';
 import { createClient, readBody } from '../factories/clients';
 import { createResident } from '../factories/users';
-import { expectMessagesStoredOnce, sendMessagesDuringFault } from './support/load';
+import { startDatabaseProxy } from './support/databaseProxy';
+import { expectMessagesStoredOnce, sendMessagesDuringFault, sendWithRetries } from './support/load';
 import { startServerProcess } from './support/processes';
 import { setUpApiServer } from './support/servers';
 import { startSmtpServer } from './support/smtpServer';
@@ -17,22 +18,30 @@ const SERVICE_RESTART = 1012;
 /** Runs inside the test process, on the database of `serverProcess`. */
 const localServer = setUpApiServer({ clock: systemClock });
 
+let databaseProxy;
 let smtpServer;
 let serverProcess;
 
 beforeEach(async () => {
   await localServer.queryRows('DELETE FROM pgboss.job');
+  databaseProxy = await startDatabaseProxy(localServer.environment.DATABASE_URL);
   smtpServer = await startSmtpServer();
   serverProcess = await startServerProcess({
     ...localServer.environment,
+    DATABASE_URL: databaseProxy.url,
     SMTP_URL: smtpServer.url,
   });
 });
 
 afterEach(async () => {
   await serverProcess.stop('SIGKILL');
+  await databaseProxy.stop();
   await smtpServer.stop();
 });
+
+function waitForLogMessage(message) {
+  return waitUntil(() => serverProcess.logLines.some(line => line.includes(message)));
+}
 
 test('killing one of two servers under load loses and duplicates no write', async () => {
   const { user } = await createResident(localServer);
@@ -74,7 +83,7 @@ test('a support message is mailed once after an SMTP outage', async () => {
   const { client, user } = await createResident(localServer);
   smtpServer.isFailing = true;
   await readBody(client.post('/support-messages', { id: randomUUID(), body: 'A question' }));
-  await waitUntil(() => serverProcess.logLines.some(line => line.includes('Job failed')));
+  await waitForLogMessage('Job failed');
 
   smtpServer.isFailing = false;
   await waitUntil(async () => {
@@ -85,6 +94,18 @@ test('a support message is mailed once after an SMTP outage', async () => {
   });
 
   expect(smtpServer.messages).toEqual([expect.stringContaining(`Reply-To: ${user.email}`)]);
+});
+
+test('the process survives a database outage that starts during a job', async () => {
+  const { client } = await createResident(localServer);
+  smtpServer.onMessage = databaseProxy.startOutage;
+  await readBody(client.post('/support-messages', { id: randomUUID(), body: 'A question' }));
+  await waitForLogMessage('Recording the result of a job failed');
+
+  databaseProxy.endOutage();
+
+  const response = await sendWithRetries(() => createClient(serverProcess).get('/health'));
+  expect(response.status).toBe(204);
 });
 
 test('the log holds no address, position, token or invite code', async () => {

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 /** Collects raw messages. While `isFailing` is set, it refuses every recipient. */
 export async function startSmtpServer() {
-  const state = { messages: [], isFailing: false };
+  const state = { messages: [], isFailing: false, onMessage() {} };
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -17,6 +17,7 @@ export async function startSmtpServer() {
     },
     async onData(stream, _session, callback) {
       state.messages.push(await text(stream));
+      state.onMessage();
       callback();
     },
   });
