@@ -24,6 +24,7 @@ async function createServerConfig(backend: Backend, port: number): Promise<Inlin
       outDir: path.join(getBackendDirectory(backend.databaseUrl), 'preview'),
       emptyOutDir: true,
     },
+    preview: { port },
     server: {
       host: LOOPBACK_HOST,
       port,
@@ -39,19 +40,35 @@ async function createServerConfig(backend: Backend, port: number): Promise<Inlin
   } satisfies InlineConfig);
 }
 
+/** Vite's own SIGTERM listener exits the process before the other cleanups have run. */
+async function createWithoutSignalListener<Server>(
+  createViteServer: () => Promise<Server>,
+): Promise<Server> {
+  const ownListeners = process.listeners('SIGTERM');
+  const server = await createViteServer();
+  process
+    .listeners('SIGTERM')
+    .filter(listener => !ownListeners.includes(listener))
+    .forEach(listener => process.off('SIGTERM', listener));
+  return server;
+}
+
 /** Serves the source files and reloads them when they change. */
 export async function startLivePreview(backend: Backend, port: number): Promise<ViteDevServer> {
   const { createServer } = await import('vite');
-  const server = await createServer(await createServerConfig(backend, port));
+  const config = await createServerConfig(backend, port);
+
+  const server = await createWithoutSignalListener(() => createServer(config));
   return server.listen();
 }
 
 /** Serves one bundle, which loads faster than the source files. */
 export async function startBundledPreview(backend: Backend, port: number): Promise<PreviewServer> {
   const { build, preview } = await import('vite');
+  const config = await createServerConfig(backend, port);
 
   // Vite reads this variable to select React's development build, which logs warnings.
   process.env.NODE_ENV = 'development';
-  await build(await createServerConfig(backend, port));
-  return preview(await createServerConfig(backend, port));
+  await build(config);
+  return createWithoutSignalListener(() => preview(config));
 }

@@ -1,6 +1,10 @@
 import type { Credentials, KeyValueStore, TokenStore } from '../../../mobile/src/platform/storage';
 import { APP_STORAGE_KEY_PREFIX, CREDENTIALS_STORAGE_KEY } from '../device/storageKeys';
 
+export function readStoredJson<Value>(key: string): Value | null {
+  return JSON.parse(sessionStorage.getItem(key) ?? 'null') as Value | null;
+}
+
 export const keyValueStore: KeyValueStore = {
   getAllKeys: async () =>
     Object.keys(sessionStorage)
@@ -16,9 +20,12 @@ export const keyValueStore: KeyValueStore = {
 };
 
 export const tokenStore: TokenStore = {
-  readCredentials: async () =>
-    JSON.parse(sessionStorage.getItem(CREDENTIALS_STORAGE_KEY) ?? 'null') as Credentials | null,
+  readCredentials: async () => readStoredJson<Credentials>(CREDENTIALS_STORAGE_KEY),
   writeCredentials: async credentials =>
     sessionStorage.setItem(CREDENTIALS_STORAGE_KEY, JSON.stringify(credentials)),
-  clearCredentials: async () => sessionStorage.removeItem(CREDENTIALS_STORAGE_KEY),
+  clearCredentials: async () => {
+    sessionStorage.removeItem(CREDENTIALS_STORAGE_KEY);
+    // In a browser, React Navigation would reopen the last screen after the next sign-in.
+    window.history.replaceState(null, '', '/');
+  },
 };
