@@ -1,1 +1,5 @@
-export const traces = {};
+export const traces = {
+  patterns: {
+    export: 'Geh- und Radmuster exportieren',
+  },
+};

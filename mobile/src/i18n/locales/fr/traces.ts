@@ -1,1 +1,5 @@
-export const traces = {};
+export const traces = {
+  patterns: {
+    export: 'Exporter les flux à pied et à vélo',
+  },
+};

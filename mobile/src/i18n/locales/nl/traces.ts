@@ -1,1 +1,5 @@
-export const traces = {};
+export const traces = {
+  patterns: {
+    export: 'Loop- en fietspatronen exporteren',
+  },
+};

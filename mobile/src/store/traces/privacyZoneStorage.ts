@@ -1,0 +1,16 @@
+import type { PrivacyZone } from '../../location/privacyZones';
+import type { CollectionDefinition } from '../../offline/recordStorage';
+import type { Cursor } from '../paging';
+
+export interface StoredPrivacyZone extends PrivacyZone {
+  /**
+   * The first page of uploaded traces from which this zone has not been cut yet, or null when none
+   * is left. It is part of the zone, so that no zone is ever stored without this outstanding work.
+   */
+  backlog: { cursor: Cursor } | null;
+}
+
+export const PRIVACY_ZONE_COLLECTION: CollectionDefinition<StoredPrivacyZone> = {
+  name: 'privacyZones',
+  isKeptAfterSignOut: true,
+};
