@@ -14,6 +14,7 @@ export function createTables() {
     jobs: [],
     likes: [],
     memberships: [],
+    notificationReadMarkers: [],
     notifications: [],
     oneTimeCodes: [],
     organiserGrants: [],

@@ -1,3 +1,6 @@
+import { deleteOldNotifications } from '../services/notifications';
 import type { Job } from './queue';
 
-export const NOTIFICATION_JOBS: Job[] = [];
+export const NOTIFICATION_JOBS: Job[] = [
+  { name: 'delete-old-notifications', schedule: '20 2 * * *', run: deleteOldNotifications },
+];

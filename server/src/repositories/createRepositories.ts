@@ -14,6 +14,7 @@ import { createExportRepository } from './exports';
 import { createFeedRepository } from './feed';
 import { createFlagRepository } from './flags';
 import { createHealthRepository } from './health';
+import { createInboxRepository } from './inbox';
 import { createInviteRepository } from './invites';
 import { createJobRepository } from './jobs';
 import { createLikeRepository } from './likes';
@@ -27,7 +28,9 @@ import { createPeopleRepository } from './people';
 import { createPhotoRepository } from './photos';
 import { createProjectRepository } from './projects';
 import { createQuestionnaireRepository } from './questionnaires';
+import { createReminderRepository } from './reminders';
 import { createResponseRepository } from './responses';
+import { createRsvpRepository } from './rsvps';
 import { createSessionRepository } from './sessions';
 import { createSupportMessageRepository } from './supportMessages';
 import { createTraceRepository } from './traces';
@@ -48,6 +51,7 @@ export function createRepositories(database: Database, jobQueue: PgBoss) {
     feed: createFeedRepository(database),
     flags: createFlagRepository(database),
     health: createHealthRepository(database),
+    inbox: createInboxRepository(database),
     invites: createInviteRepository(database),
     jobs: createJobRepository(database, jobQueue),
     likes: createLikeRepository(database),
@@ -61,7 +65,9 @@ export function createRepositories(database: Database, jobQueue: PgBoss) {
     photos: createPhotoRepository(database),
     projects: createProjectRepository(database),
     questionnaires: createQuestionnaireRepository(database),
+    reminders: createReminderRepository(database),
     responses: createResponseRepository(database),
+    rsvps: createRsvpRepository(database),
     sessions: createSessionRepository(database),
     supportMessages: createSupportMessageRepository(database),
     traces: createTraceRepository(database),

@@ -2,6 +2,7 @@ import type { Comment } from '@nabura/domain/comments';
 import type { Contribution } from '@nabura/domain/contributions';
 import type { ModerationInput } from '@nabura/domain/moderation';
 
+import { getTimestamp } from '../clock';
 import type { Dependencies } from '../dependencies';
 import { assertCanModerateProject } from './assertions';
 import { getCommentWithContribution } from './comments';
@@ -23,6 +24,16 @@ export async function moderateContribution(
   const moderationReason = getModerationReason(input);
   await dependencies.runTransaction(async transaction => {
     await transaction.contributions.moderate(id, input.status, moderationReason);
+    if (input.status !== contribution.status) {
+      await transaction.notifications.insertForUser({
+        kind: input.status === 'hidden' ? 'contribution_hidden' : 'contribution_restored',
+        userId: contribution.authorId,
+        subjectId: id,
+        body: moderationReason,
+        actorId: userId,
+        createdAt: getTimestamp(dependencies.clock),
+      });
+    }
   });
 
   return { ...contribution, status: input.status, moderationReason };
@@ -40,6 +51,16 @@ export async function moderateComment(
   const moderationReason = getModerationReason(input);
   await dependencies.runTransaction(async transaction => {
     await transaction.comments.moderate(id, input.status, moderationReason);
+    if (input.status !== comment.status) {
+      await transaction.notifications.insertForUser({
+        kind: input.status === 'hidden' ? 'comment_hidden' : 'comment_restored',
+        userId: comment.authorId,
+        subjectId: comment.contributionId,
+        body: moderationReason,
+        actorId: userId,
+        createdAt: getTimestamp(dependencies.clock),
+      });
+    }
   });
 
   return { ...comment, status: input.status, moderationReason };

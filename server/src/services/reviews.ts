@@ -28,7 +28,14 @@ export function reviewContribution(
       return contribution;
     }
 
-    await transaction.contributions.insertReview(id, input, getTimestamp(clock));
+    const createdAt = getTimestamp(clock);
+    await transaction.contributions.insertReview(id, input, createdAt);
+    await transaction.notifications.insertForReview({
+      ...input,
+      subjectId: id,
+      actorId: userId,
+      createdAt,
+    });
     return getContribution({ repositories: transaction }, userId, id);
   });
 }

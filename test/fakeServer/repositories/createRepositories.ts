@@ -11,6 +11,7 @@ import { createExportRepository } from './exports';
 import { createFeedRepository } from './feed';
 import { createFlagRepository } from './flags';
 import { createHealthRepository } from './health';
+import { createInboxRepository } from './inbox';
 import { createInviteRepository } from './invites';
 import { createJobRepository } from './jobs';
 import { createLikeRepository } from './likes';
@@ -24,7 +25,9 @@ import { createPeopleRepository } from './people';
 import { createPhotoRepository } from './photos';
 import { createProjectRepository } from './projects';
 import { createQuestionnaireRepository } from './questionnaires';
+import { createReminderRepository } from './reminders';
 import { createResponseRepository } from './responses';
+import { createRsvpRepository } from './rsvps';
 import { createSessionRepository } from './sessions';
 import { createSupportMessageRepository } from './supportMessages';
 import { createTraceRepository } from './traces';
@@ -45,6 +48,7 @@ export function createRepositories(tables) {
     feed: createFeedRepository(tables),
     flags: createFlagRepository(tables),
     health: createHealthRepository(tables),
+    inbox: createInboxRepository(tables),
     invites: createInviteRepository(tables),
     jobs: createJobRepository(tables),
     likes: createLikeRepository(tables),
@@ -58,7 +62,9 @@ export function createRepositories(tables) {
     photos: createPhotoRepository(tables),
     projects: createProjectRepository(tables),
     questionnaires: createQuestionnaireRepository(tables),
+    reminders: createReminderRepository(tables),
     responses: createResponseRepository(tables),
+    rsvps: createRsvpRepository(tables),
     sessions: createSessionRepository(tables),
     supportMessages: createSupportMessageRepository(tables),
     traces: createTraceRepository(tables),
