@@ -28,7 +28,7 @@ const outputDirectory = createTemporaryDirectory();
 const bundles = {};
 
 /** Runs the two commands that Gradle and Xcode run for a release. */
-async function buildBundle(platform) {
+async function buildBundle(platform, entryFile = 'index.js') {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
@@ -40,7 +40,7 @@ async function buildBundle(platform) {
       '--dev=false',
       '--minify=false',
       '--max-workers=1',
-      '--entry-file=index.js',
+      `--entry-file=${entryFile}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
     ],
@@ -109,3 +109,16 @@ test('only the Android bundle imports the barcode scanner, which iOS does not li
   expect(listModules('android', /barcode-scanner/)).not.toEqual([]);
   expect(listModules('ios', /barcode-scanner/)).toEqual([]);
 });
+
+test(
+  'the schematic map, which only debug builds contain, also compiles',
+  async () => {
+    const { modulePaths } = await buildBundle(
+      'android',
+      'src/native/schematicMap/SchematicMapView.tsx',
+    );
+
+    expect(modulePaths).toContainEqual(expect.stringContaining('maplibre-gl-style-spec'));
+  },
+  BUILD_TIMEOUT_MS,
+);
