@@ -1,9 +1,10 @@
 import type { Dependencies } from '../dependencies';
+import { findReadableResponse } from './responses';
 
 export async function canReadResponsePhotos(
-  _dependencies: Dependencies,
-  _userId: string,
-  _responseId: string,
+  dependencies: Dependencies,
+  userId: string,
+  responseId: string,
 ): Promise<boolean> {
-  return false;
+  return (await findReadableResponse(dependencies, userId, responseId)) !== null;
 }
