@@ -25,11 +25,15 @@ export const projectAccessSchema = z.object({
 });
 export type ProjectAccess = z.infer<typeof projectAccessSchema>;
 
-const editableProjectSchema = z.object({
+export const projectDetailsSchema = z.object({
   title: createTextSchema(3, PROJECT_TITLE_MAX_LENGTH),
   description: createTextSchema(0, PROJECT_DESCRIPTION_MAX_LENGTH),
-  zone: zoneSchema,
   isProfessional: z.boolean(),
+});
+export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
+
+const editableProjectSchema = projectDetailsSchema.extend({
+  zone: zoneSchema,
   status: projectStatusSchema,
 });
 
@@ -49,6 +53,10 @@ export const projectSchema = editableProjectSchema.extend({
   id: idSchema,
   createdBy: idSchema.nullable(),
   createdAt: timestampSchema,
+  /** A list simplifies a zone of more than 200 vertices. `GET /projects/:id` never does. */
+  isZoneSimplified: z.boolean(),
+  /** Increases with each change of the zone. */
+  zoneVersion: z.int(),
   memberCount: z.int(),
   contributionCount: z.int(),
   /** The number of published contributions whose `reviewStatus` is `completed`. */
@@ -59,5 +67,6 @@ export type Project = z.infer<typeof projectSchema>;
 export const projectListQuerySchema = pageQuerySchema.extend({
   ...optionalPositionQuerySchema.shape,
   q: searchTextSchema.optional(),
+  excludeJoined: z.stringbool().default(false),
 });
 export type ProjectListQuery = z.infer<typeof projectListQuerySchema>;

@@ -2,6 +2,7 @@ import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { z } from 'zod';
 
+import { isRingClosed, listEdges, measureEdgeDistanceM } from './edges';
 import { latitudeSchema, longitudeSchema, toCoordinates } from './geometry';
 import type { BoundingBox, Position } from './geometry';
 import { describeRule } from './validation';
@@ -16,10 +17,7 @@ const vertexSchema = z
 const ringSchema = z
   .array(vertexSchema)
   .min(4)
-  .refine(
-    ring => ring[0]?.[0] === ring.at(-1)?.[0] && ring[0]?.[1] === ring.at(-1)?.[1],
-    describeRule('ringNotClosed', 'must end at its first vertex'),
-  );
+  .refine(isRingClosed, describeRule('ringNotClosed', 'must end at its first vertex'));
 
 const polygonCoordinatesSchema = z.array(ringSchema).min(1);
 
@@ -48,4 +46,19 @@ export function isInsideZone(position: Position, zone: Zone): boolean {
 
 export function getZoneBoundingBox(zone: Zone): BoundingBox {
   return bbox(zone) as BoundingBox;
+}
+
+/** Returns the outer rings and the holes of all polygons. */
+export function listZoneRings(zone: Zone) {
+  return listZonePolygons(zone).flat();
+}
+
+/** Returns the distance to the zone's nearest edge, or 0 inside the zone. */
+export function measureZoneDistanceM(position: Position, zone: Zone): number {
+  if (isInsideZone(position, zone)) {
+    return 0;
+  }
+  return listZoneRings(zone)
+    .flatMap(listEdges)
+    .reduce((minimum, edge) => Math.min(minimum, measureEdgeDistanceM(position, edge)), Infinity);
 }

@@ -11,17 +11,30 @@ import { selectProjectAccess } from './projectAccess';
 interface ProjectSearch {
   position: Position | null;
   searchText: string | undefined;
+  excludeJoined: boolean;
   cursor: (TimeCursor & { distanceM: number }) | null;
 }
 
 /** `$1` is the id of the user who reads. */
-const PROJECT_COLUMNS = `
-  projects.id, projects.title, projects.description, ST_AsGeoJSON(projects.zone, 20)::json AS zone,
+const COMMON_COLUMNS = `
+  projects.id, projects.title, projects.description, projects.zone_version AS "zoneVersion",
   projects.is_professional AS "isProfessional", projects.created_at AS "createdAt",
+  projects.member_count AS "memberCount",
   (SELECT id FROM people WHERE id = projects.created_by) AS "createdBy",
-  (SELECT count(*) FROM memberships WHERE project_id = projects.id) AS "memberCount",
   ${CONTRIBUTION_COUNT_COLUMNS},
   ${selectProjectAccess('$1')} AS access`;
+
+const DETAIL_COLUMNS = `${COMMON_COLUMNS},
+  ST_AsGeoJSON(projects.zone, 20)::json AS zone, false AS "isZoneSimplified"`;
+
+const LIST_COLUMNS = `${COMMON_COLUMNS},
+  ST_AsGeoJSON(projects.simplified_zone, 20)::json AS zone,
+  projects.zone_vertex_count > ST_NPoints(projects.simplified_zone) AS "isZoneSimplified"`;
+
+/** The query must have `projects` in scope, the longitude in `$2` and the latitude in `$3`. */
+export const IS_NEARBY_PROJECT = `ST_DWithin(
+  projects.simplified_zone::geography, ST_Point($2, $3)::geography, ${NEARBY_RADIUS_M}
+)`;
 
 export function createProjectRepository(database: Database) {
   /** Merges the `access` column into each row. */
@@ -49,7 +62,7 @@ export function createProjectRepository(database: Database) {
 
     async findById(projectId: string, userId: string): Promise<Project | null> {
       const [project] = await queryWithAccess<Project>(
-        `SELECT ${PROJECT_COLUMNS} FROM projects WHERE id = $2`,
+        `SELECT ${DETAIL_COLUMNS} FROM projects WHERE id = $2`,
         [userId, projectId],
       );
       return project ?? null;
@@ -61,19 +74,21 @@ export function createProjectRepository(database: Database) {
      */
     search(
       userId: string,
-      { position, searchText, cursor }: ProjectSearch,
+      { position, searchText, excludeJoined, cursor }: ProjectSearch,
     ): Promise<(Project & { distanceM: number })[]> {
       return queryWithAccess(
-        `SELECT ${PROJECT_COLUMNS}, distance_m AS "distanceM"
+        `SELECT ${LIST_COLUMNS}, distance_m AS "distanceM"
          FROM projects,
            LATERAL (
-             SELECT coalesce(ST_Distance(zone::geography, ST_Point($2, $3)::geography), 0)::integer
+             SELECT coalesce(
+               ST_Distance(simplified_zone::geography, ST_Point($2, $3)::geography), 0
+             )::integer
            ) AS distances (distance_m)
          WHERE status <> 'draft'
            AND ($4::text IS NULL
              OR strpos(normalize_search_text(title), normalize_search_text($4)) > 0)
-           AND ($4 IS NOT NULL OR $2 IS NULL
-             OR ST_DWithin(zone::geography, ST_Point($2, $3)::geography, ${NEARBY_RADIUS_M}))
+           AND ${position && !searchText ? IS_NEARBY_PROJECT : 'true'}
+           AND NOT ($8 AND id IN (SELECT project_id FROM memberships WHERE user_id = $1))
            AND ($5::integer IS NULL OR (-distance_m, created_at, id) < (-$5, $6, $7))
          ORDER BY distance_m, created_at DESC, id DESC
          LIMIT ${PAGE_QUERY_LIMIT}`,
@@ -85,6 +100,7 @@ export function createProjectRepository(database: Database) {
           cursor?.distanceM,
           cursor?.time,
           cursor?.id,
+          excludeJoined,
         ],
       );
     },
@@ -92,7 +108,7 @@ export function createProjectRepository(database: Database) {
     /** Newest first. A draft is listed for its organisers only. */
     listJoined(userId: string, cursor: TimeCursor | null): Promise<Project[]> {
       return queryWithAccess(
-        `SELECT ${PROJECT_COLUMNS}
+        `SELECT ${LIST_COLUMNS}
          FROM memberships JOIN projects ON projects.id = memberships.project_id
          WHERE memberships.user_id = $1 AND (status <> 'draft' OR role = 'organiser')
            AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
@@ -122,6 +138,7 @@ export function createProjectRepository(database: Database) {
            title = coalesce($2, title),
            description = coalesce($3, description),
            zone = coalesce(ST_GeomFromGeoJSON($4::text), zone),
+           zone_version = zone_version + ($4 IS NOT NULL)::integer,
            is_professional = coalesce($5, is_professional),
            status = coalesce($6, status)
          WHERE id = $1`,
@@ -129,7 +146,7 @@ export function createProjectRepository(database: Database) {
       );
     },
 
-    /** Serializes changes to the project's organisers until the transaction ends. */
+    /** Serializes changes to the project's members until the transaction ends. */
     async lock(projectId: string): Promise<void> {
       await database.execute('SELECT FROM projects WHERE id = $1 FOR NO KEY UPDATE', [projectId]);
     },

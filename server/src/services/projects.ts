@@ -41,6 +41,7 @@ export async function searchProjects(
   const rows = await repositories.projects.search(userId, {
     position: extractPosition(query),
     searchText: query.q,
+    excludeJoined: query.excludeJoined,
     cursor: decodeCursor(distanceCursorSchema, query.cursor),
   });
 

@@ -1,6 +1,6 @@
-import { measureDistanceM, NEARBY_RADIUS_M } from '@nabura/domain/geometry';
+import { NEARBY_RADIUS_M } from '@nabura/domain/geometry';
 import { canReadProject } from '@nabura/domain/permissions';
-import { getZoneBoundingBox } from '@nabura/domain/zones';
+import { measureZoneDistanceM } from '@nabura/domain/zones';
 
 import { getCreationCursor } from '../../../server/src/pagination';
 import { insertUnique, matchFields, normalizeSearchText, selectPage } from '../rows';
@@ -19,16 +19,6 @@ export function findProjectAccess(tables, projectId, userId) {
   };
 }
 
-/** Measures to the zone's bounding box, which is exact for the rectangles that tests use. */
-export function measureZoneDistanceM(position, zone) {
-  const [west, south, east, north] = getZoneBoundingBox(zone);
-  const nearestPosition = {
-    lat: Math.min(Math.max(position.lat, south), north),
-    lng: Math.min(Math.max(position.lng, west), east),
-  };
-  return Math.round(measureDistanceM(position, nearestPosition));
-}
-
 export function createProjectRepository(tables) {
   function listProjects(userId) {
     return tables.projects.map(row => ({
@@ -36,6 +26,7 @@ export function createProjectRepository(tables) {
       ...findProjectAccess(tables, row.id, userId),
       ...countContributions(tables, row.id),
       createdBy: findPerson(tables, row.createdBy)?.id ?? null,
+      isZoneSimplified: false,
       memberCount: tables.memberships.filter(matchFields({ projectId: row.id })).length,
     }));
   }
@@ -45,12 +36,12 @@ export function createProjectRepository(tables) {
     listAccess: async (ids, userId) => listProjects(userId).filter(row => ids.includes(row.id)),
     findById: async (id, userId) => listProjects(userId).find(matchFields({ id })) ?? null,
 
-    async search(userId, { position, searchText, cursor }) {
+    async search(userId, { position, searchText, excludeJoined, cursor }) {
       const rows = listProjects(userId)
-        .filter(row => row.status !== 'draft')
+        .filter(row => row.status !== 'draft' && !(excludeJoined && row.role))
         .map(row => ({
           ...row,
-          distanceM: position ? measureZoneDistanceM(position, row.zone) : 0,
+          distanceM: position ? Math.round(measureZoneDistanceM(position, row.zone)) : 0,
         }))
         .filter(row =>
           searchText
@@ -70,10 +61,11 @@ export function createProjectRepository(tables) {
     },
 
     insert: async (input, createdBy, createdAt) =>
-      insertUnique(tables.projects, { ...input, createdBy, createdAt }),
+      insertUnique(tables.projects, { ...input, createdBy, createdAt, zoneVersion: 1 }),
 
     async update(id, update) {
-      Object.assign(tables.projects.find(matchFields({ id })), update);
+      const row = Object.assign(tables.projects.find(matchFields({ id })), update);
+      row.zoneVersion += update.zone ? 1 : 0;
     },
 
     lock: async () => {},

@@ -1,1 +1,8 @@
-export const invites = {};
+export const invites = {
+  entry: {
+    title: 'Einladung nutzen',
+  },
+  projectLink: {
+    title: 'Projekt teilen',
+  },
+};

@@ -1,1 +1,8 @@
-export const invites = {};
+export const invites = {
+  entry: {
+    title: 'Use an invite',
+  },
+  projectLink: {
+    title: 'Share project',
+  },
+};

@@ -1,1 +1,6 @@
-export const people = {};
+export const people = {
+  discoverability: {
+    label: 'Let neighbours find me',
+    description: 'People near your projects see your name and picture, never where you are.',
+  },
+};

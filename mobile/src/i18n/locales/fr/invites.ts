@@ -1,1 +1,8 @@
-export const invites = {};
+export const invites = {
+  entry: {
+    title: 'Utiliser une invitation',
+  },
+  projectLink: {
+    title: 'Partager le projet',
+  },
+};

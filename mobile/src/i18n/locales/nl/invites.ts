@@ -1,1 +1,8 @@
-export const invites = {};
+export const invites = {
+  entry: {
+    title: 'Uitnodiging gebruiken',
+  },
+  projectLink: {
+    title: 'Project delen',
+  },
+};

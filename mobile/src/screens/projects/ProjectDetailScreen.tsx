@@ -1,0 +1,132 @@
+import { canModerateProject } from '@nabura/domain/permissions';
+import type { Project } from '@nabura/domain/projects';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
+import { IconTile } from '../../components/common/IconTile';
+import { ListCard } from '../../components/common/ListCard';
+import { PillButton } from '../../components/common/PillButton';
+import { FloatingHeader } from '../../components/layout/FloatingHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { MAP_PADDING } from '../../components/map/mapCameras';
+import { ProjectActions } from '../../components/projects/ProjectActions';
+import { ProjectBadges } from '../../components/projects/ProjectBadges';
+import { ProjectFigures } from '../../components/projects/ProjectFigures';
+import { useSheets } from '../../components/sheets/SheetProvider';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryView } from '../../components/states/QueryView';
+import { ZoneMap } from '../../components/zones/ZoneMap';
+import { useLeaveProject } from '../../hooks/projects/useLeaveProject';
+import { useTagRefreshControl } from '../../hooks/projects/useTagRefreshControl';
+import { useHeroScroll } from '../../hooks/useHeroScroll';
+import { useProjectSubscription } from '../../hooks/useRealtime';
+import type { ScreenProps } from '../../navigation/routeTypes';
+import { useGetProjectQuery } from '../../store/projectsApi';
+import { spacing } from '../../styles/tokens';
+
+/** The height of the map below the status bar. */
+const MAP_HEIGHT = 190;
+
+function ProjectDetail({ project }: { project: Project }) {
+  const { t } = useTranslation(['projects', 'invites', 'common']);
+  const navigation = useNavigation();
+  const { showMenu } = useSheets();
+  const { top } = useSafeAreaInsets();
+  const { isPastHero, handleScroll } = useHeroScroll(top + MAP_HEIGHT);
+  const [leaveProject] = useLeaveProject(project);
+  const refreshControl = useTagRefreshControl([
+    'Project',
+    'Questionnaire',
+    'Challenge',
+    'Event',
+    'ContributionList',
+  ]);
+  const { id: projectId, status, role, isProfessional } = project;
+
+  function openTools() {
+    navigation.navigate('ProjectTools', { projectId });
+  }
+
+  function openMenu() {
+    showMenu({
+      title: project.title,
+      actions: [
+        {
+          icon: 'share-outline',
+          label: t('invites:projectLink.title'),
+          onPress: () => navigation.navigate('ProjectLink', { projectId }),
+        },
+        canModerateProject(project) && {
+          icon: 'construct-outline',
+          label: t('tools.title'),
+          onPress: openTools,
+        },
+        role !== null && {
+          icon: 'exit-outline',
+          label: t('leave.action'),
+          isDestructive: true,
+          onPress: leaveProject,
+        },
+      ],
+    });
+  }
+
+  const map = (
+    <View style={{ height: top + MAP_HEIGHT }}>
+      <ZoneMap zone={project.zone} padding={{ ...MAP_PADDING, top: top + spacing.md }} />
+    </View>
+  );
+
+  return (
+    <>
+      <ScrollContent hero={map} onScroll={handleScroll} refreshControl={refreshControl}>
+        <OfflineBanner isInline />
+        <ProjectBadges status={status} role={role} isProfessional={isProfessional} />
+        <AppText role="heading" variant="heading">
+          {project.title}
+        </AppText>
+        {!!project.description && <AppText color="textMuted">{project.description}</AppText>}
+        <ProjectFigures project={project} />
+        <ProjectActions project={project} />
+        {canModerateProject(project) && (
+          <ListCard
+            leading={<IconTile icon="construct-outline" />}
+            title={t('tools.title')}
+            subtitle={t('tools.summary')}
+            onPress={openTools}
+          />
+        )}
+        {role !== null && (
+          <PillButton variant="text" isCompact label={t('leave.action')} onPress={leaveProject} />
+        )}
+      </ScrollContent>
+      <FloatingHeader isOpaque={isPastHero} title={project.title}>
+        <IconButton
+          variant="floating"
+          icon="ellipsis-horizontal"
+          label={t('common:actions.more')}
+          onPress={openMenu}
+        />
+      </FloatingHeader>
+    </>
+  );
+}
+
+export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
+  const query = useGetProjectQuery(route.params.projectId);
+  useProjectSubscription([query.currentData?.id]);
+
+  return (
+    <Screen>
+      <QueryView query={query} placeholderHeader={<ScreenHeader />}>
+        {project => <ProjectDetail project={project} />}
+      </QueryView>
+    </Screen>
+  );
+}
