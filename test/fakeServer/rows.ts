@@ -23,12 +23,18 @@ function compareKeys(left, right) {
 }
 
 /** A keyset page query. `getSortKey` returns an object like `cursor`, its fields in sort order. */
-export function selectPage(rows, getSortKey, cursor, direction = 'descending') {
+export function selectPage(
+  rows,
+  getSortKey,
+  cursor,
+  direction = 'descending',
+  limit = PAGE_QUERY_LIMIT,
+) {
   const sign = direction === 'ascending' ? 1 : -1;
   return rows
     .filter(row => !cursor || sign * compareKeys(getSortKey(row), cursor) > 0)
     .sort((left, right) => sign * compareKeys(getSortKey(left), getSortKey(right)))
-    .slice(0, PAGE_QUERY_LIMIT);
+    .slice(0, limit);
 }
 
 /** The SQL function `normalize_search_text`. */
