@@ -82,6 +82,21 @@ function assertUnlocked(questionnaire: Questionnaire, refusedAction: string): vo
   }
 }
 
+function scheduleOpeningNotification(
+  transaction: Repositories,
+  userId: string,
+  { id, projectId, opensAt }: QuestionnaireInput,
+  now: string,
+): Promise<void> {
+  return transaction.notifications.replaceForProject({
+    kind: 'questionnaire_opened',
+    subjectId: id,
+    projectId,
+    actorId: userId,
+    createdAt: opensAt > now ? opensAt : now,
+  });
+}
+
 async function insertQuestionnaire(
   { clock, repositories, runTransaction }: Dependencies,
   userId: string,
@@ -92,9 +107,14 @@ async function insertQuestionnaire(
     await assertSurveyAllowed(repositories, userId, input.projectId);
   }
 
-  return runTransaction(transaction =>
-    transaction.questionnaires.insert(input, userId, getTimestamp(clock)),
-  );
+  const now = getTimestamp(clock);
+  return runTransaction(async transaction => {
+    const isInserted = await transaction.questionnaires.insert(input, userId, now);
+    if (isInserted) {
+      await scheduleOpeningNotification(transaction, userId, input, now);
+    }
+    return isInserted;
+  });
 }
 
 export async function createQuestionnaire(
@@ -114,7 +134,7 @@ export async function createQuestionnaire(
 }
 
 export function updateQuestionnaire(
-  { runTransaction }: Dependencies,
+  { clock, runTransaction }: Dependencies,
   userId: string,
   questionnaireId: string,
   update: QuestionnaireUpdate,
@@ -135,6 +155,9 @@ export function updateQuestionnaire(
 
     const input = parseInput(questionnaireInputSchema, updated);
     await transaction.questionnaires.update(input, updated.areResultsPublished);
+    if (updated.opensAt !== stored.opensAt) {
+      await scheduleOpeningNotification(transaction, userId, input, getTimestamp(clock));
+    }
     return updated;
   });
 }

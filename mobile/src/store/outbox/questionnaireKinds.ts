@@ -1,3 +1,77 @@
-import type { OutboxKind } from './outboxKind';
+import type { Answers } from '@nabura/domain/answers';
+import type { QuestionnaireInput } from '@nabura/domain/questionnaires';
+import type { ResponseContent } from '@nabura/domain/responses';
 
-export const QUESTIONNAIRE_KINDS: OutboxKind[] = [];
+import { questionnairesApi } from '../questionnairesApi';
+import { RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
+import { responsesApi } from '../responsesApi';
+import type { OutboxKind, SendContext } from './outboxKind';
+
+interface QuestionnairePayload {
+  input: QuestionnaireInput;
+  /** An earlier version may have reached the server, which then ignores the repeated POST. */
+  isRevision: boolean;
+}
+
+export const questionnaireKind: OutboxKind<QuestionnairePayload> = {
+  name: 'questionnaire',
+  category: 'questionnaire',
+  getEditTarget: ({ id, payload }) => ({
+    name: 'QuestionnaireBuilder',
+    params: { projectId: payload.input.projectId, questionnaireId: id },
+  }),
+  async sendPayload({ input, isRevision }, { dispatch }) {
+    const { createQuestionnaire, updateQuestionnaire } = questionnairesApi.endpoints;
+
+    await dispatch(createQuestionnaire.initiate(input, { track: false })).unwrap();
+    if (isRevision) {
+      await dispatch(updateQuestionnaire.initiate(input, { track: false })).unwrap();
+    }
+  },
+};
+
+function resolveAnswerPhotos(answers: Answers, { resolvePhotoKey }: SendContext): Answers {
+  return Object.fromEntries(
+    Object.entries(answers).map(([questionId, answer]) => [
+      questionId,
+      Array.isArray(answer) ? answer.map(resolvePhotoKey) : answer,
+    ]),
+  );
+}
+
+/** Keeps the questionnaire answered when the connection drops before the list is fetched again. */
+function incrementOwnResponseCount(questionnaireId: string) {
+  return questionnairesApi.util.updateQueryData('listJoinedQuestionnaires', undefined, items => {
+    const questionnaire = items.find(item => item.id === questionnaireId);
+    if (questionnaire) {
+      questionnaire.ownResponseCount += 1;
+    }
+  });
+}
+
+export const responseKind: OutboxKind<ResponseContent> = {
+  name: 'response',
+  category: 'response',
+  getEditTarget: ({ id, payload }) => ({
+    name: 'ResponseDetail',
+    params: { questionnaireId: payload.questionnaireId, responseId: id },
+  }),
+  async sendPayload(payload, context) {
+    const { dispatch, resolvePhotoKey, storage } = context;
+    const content = {
+      ...payload,
+      answers: resolveAnswerPhotos(payload.answers, context),
+      photoKeys: payload.photoKeys.map(resolvePhotoKey),
+    };
+
+    await dispatch(
+      responsesApi.endpoints.submitResponse.initiate(content, { track: false }),
+    ).unwrap();
+    dispatch(incrementOwnResponseCount(payload.questionnaireId));
+
+    // The draft still exists when the app was killed right after queueing the response.
+    await storage.getCollection(RESPONSE_DRAFT_COLLECTION).removeRecord(payload.id);
+  },
+};
+
+export const QUESTIONNAIRE_KINDS: OutboxKind[] = [questionnaireKind, responseKind];

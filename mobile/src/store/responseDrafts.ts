@@ -1,0 +1,73 @@
+import { adaptAnswers, getAnswerItems, isEmptyAnswer } from '@nabura/domain/answers';
+import type { Questionnaire } from '@nabura/domain/questionnaires';
+import { listResponsePhotoKeys } from '@nabura/domain/responses';
+import type { ResponseContent } from '@nabura/domain/responses';
+
+import type { Outbox } from '../offline/outbox';
+import type { OutboxEntry, OutboxItem } from '../offline/outboxItem';
+import type { CollectionDefinition, RecordStorage } from '../offline/recordStorage';
+
+/** A response that is being entered. Its photo keys are the ids of files on the device. */
+export interface ResponseDraft extends Omit<ResponseContent, 'completedAt'> {
+  /** Null unless the server refused the response and it became a draft again. */
+  completedAt: string | null;
+  /** The page on which the user left the form. */
+  pageIndex: number;
+}
+
+export const RESPONSE_DRAFT_COLLECTION: CollectionDefinition<ResponseDraft> = {
+  name: 'responseDrafts',
+  isKeptAfterSignOut: true,
+};
+
+export function createEmptyDraft(id: string, questionnaireId: string): ResponseDraft {
+  return {
+    id,
+    questionnaireId,
+    answers: {},
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    photoKeys: [],
+    completedAt: null,
+    pageIndex: 0,
+  };
+}
+
+/** A position from the device is not input: the next response takes a fresh one. */
+export function hasUserInput({ answers, photoKeys, lat, accuracyM }: ResponseDraft): boolean {
+  const hasManualPin = lat !== null && accuracyM === null;
+  return hasManualPin || photoKeys.length > 0 || !Object.values(answers).every(isEmptyAnswer);
+}
+
+/** Includes the photos of questions that have since been removed. */
+export function listDraftPhotoIds(
+  draft: ResponseDraft,
+  hasPhoto: (id: string) => boolean,
+): string[] {
+  const answerItems = Object.values(draft.answers).flatMap(getAnswerItems);
+  return [...draft.photoKeys, ...answerItems].filter(hasPhoto);
+}
+
+export function createResponseEntry(
+  { title, questions }: Questionnaire,
+  { pageIndex: _pageIndex, ...draft }: ResponseDraft,
+  nowMs: number,
+): OutboxEntry<ResponseContent> {
+  const payload = {
+    ...draft,
+    answers: adaptAnswers(questions, draft.answers),
+    completedAt: draft.completedAt ?? new Date(nowMs).toISOString(),
+  };
+  return { id: draft.id, title, payload, photoIds: listResponsePhotoKeys(questions, payload) };
+}
+
+export async function restoreDraft(
+  { outbox, storage }: { outbox: Outbox; storage: RecordStorage },
+  { id, payload }: OutboxItem<ResponseContent>,
+): Promise<void> {
+  await storage
+    .getCollection(RESPONSE_DRAFT_COLLECTION)
+    .putRecord(id, { ...payload, pageIndex: 0 });
+  await outbox.withdrawItem(id);
+}
