@@ -45,7 +45,11 @@ export async function startSeedServer({ environment, inbox }: Backend) {
 
   const dependencies = createDependencies(parseConfig({ ...environment, PORT: '0' }), {
     clock: { getTimeMs: () => timeMs },
-    rateLimiters: { countCodeRequest: async () => {}, countWrite: async () => {} },
+    rateLimiters: {
+      countCodeRequest: async () => {},
+      refundCodeRequest: async () => {},
+      countWrite: async () => {},
+    },
   });
   // Queued jobs are left to the API, which has the real clock.
   const server = await startServer(dependencies, []);

@@ -41,7 +41,9 @@ export type RealtimeEvent =
       itemId: string;
       itemType: FeedItemType;
       authorId: string;
-    };
+    }
+  /** An event or a challenge was edited, cancelled or deleted. */
+  | { type: 'activity.changed'; projectId: string };
 
 export type SocketServerMessage =
   | RealtimeEvent

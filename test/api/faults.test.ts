@@ -106,6 +106,17 @@ describe('an SMTP outage', () => {
     expect((await requestCode()).status).toBe(204);
     expect(smtpServer.messages).toEqual([expect.stringMatching(/text\/plain.*text\/html/s)]);
   });
+
+  test("does not use up an address's codes", async () => {
+    const email = buildEmail();
+    const requestCode = () => createClient(server).post('/auth/code', { email });
+    smtpServer.isFailing = true;
+    await Promise.all(Array.from({ length: 5 }, requestCode));
+
+    smtpServer.isFailing = false;
+
+    expect((await requestCode()).status).toBe(204);
+  });
 });
 
 test('a full media disk fails an upload, and its retry succeeds', async () => {

@@ -16,6 +16,7 @@ export const TEST_ENVIRONMENT = {
 
 export const DISABLED_RATE_LIMITERS = {
   countCodeRequest: async () => {},
+  refundCodeRequest: async () => {},
   countWrite: async () => {},
 };
 

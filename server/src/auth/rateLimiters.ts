@@ -7,9 +7,11 @@ import type { Config } from '../config';
 import { ApiError } from '../errors';
 import { computeKeyedHash } from './hashing';
 
-/** Each function counts one use and throws `rate_limited` past the limit. */
+/** A `count` function counts one use and throws `rate_limited` past the limit. */
 export interface RateLimiters {
   countCodeRequest: (email: string, ipAddress: string) => Promise<void>;
+  /** Takes back a request whose mail was not sent. The IP address keeps its count. */
+  refundCodeRequest: (email: string) => Promise<void>;
   countWrite: (userId: string) => Promise<void>;
 }
 
@@ -67,6 +69,11 @@ export function createRateLimiters(
       await consumePoint(ipLimiter, hashKey(ipAddress), 'codes per IP address');
       await consumePoint(burstLimiter, hashKey(email), 'codes per e-mail address');
       await consumePoint(dailyLimiter, hashKey(email), 'codes per e-mail address');
+    },
+
+    async refundCodeRequest(email) {
+      await burstLimiter.reward(hashKey(email));
+      await dailyLimiter.reward(hashKey(email));
     },
 
     async countWrite(userId) {

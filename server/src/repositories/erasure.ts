@@ -3,6 +3,11 @@ import type { DeletionRequest } from '@nabura/domain/personalData';
 import type { Database } from '../database/database';
 
 export function createErasureRepository(database: Database) {
+  async function queryIds(text: string, userId: string): Promise<string[]> {
+    const rows = await database.queryRows<{ id: string }>(text, [userId]);
+    return rows.map(row => row.id);
+  }
+
   return {
     async markAccount(
       userId: string,
@@ -23,6 +28,15 @@ export function createErasureRepository(database: Database) {
       );
     },
 
+    deleteComments: (userId: string) =>
+      queryIds('DELETE FROM comments WHERE author_id = $1 RETURNING id', userId),
+
+    deleteContributions: (userId: string) =>
+      queryIds('DELETE FROM contributions WHERE author_id = $1 RETURNING id', userId),
+
+    deleteResponses: (userId: string) =>
+      queryIds('DELETE FROM responses WHERE user_id = $1 RETURNING id', userId),
+
     /** Foreign keys delete the user's personal rows and clear the author of the others. */
     async deleteAccount(userId: string): Promise<void> {
       await database.execute(
@@ -36,11 +50,11 @@ export function createErasureRepository(database: Database) {
     /** A draft stays a draft, because everyone can read a closed project. */
     async closeProjectsOfLastOrganiser(userId: string): Promise<void> {
       // Locking in a statement of its own lets the next one see concurrent changes of organisers.
-      const projects = await database.queryRows<{ id: string }>(
+      const projectIds = await queryIds(
         `SELECT id FROM projects JOIN memberships ON project_id = id
          WHERE user_id = $1 AND role = 'organiser'
          ORDER BY id FOR NO KEY UPDATE OF projects`,
-        [userId],
+        userId,
       );
 
       await database.execute(
@@ -49,7 +63,7 @@ export function createErasureRepository(database: Database) {
            SELECT FROM memberships
            WHERE project_id = projects.id AND role = 'organiser' AND user_id <> $1
          )`,
-        [userId, projects.map(project => project.id)],
+        [userId, projectIds],
       );
     },
   };

@@ -23,8 +23,12 @@ export async function requestDeletion(
   const user = await getUser(dependencies, userId);
   const deletionRequestedAt = getTimestamp(clock);
 
-  await runTransaction(async ({ erasure, jobs, sessions }) => {
+  await runTransaction(async ({ comments, contributions, erasure, jobs, sessions }) => {
     await erasure.markAccount(userId, request, deletionRequestedAt);
+    if (request.shouldDeleteContent) {
+      await contributions.deleteByAuthor(userId, deletionRequestedAt);
+      await comments.deleteByAuthor(userId, deletionRequestedAt);
+    }
     await sessions.revokeAccount(userId, getTimestamp(clock, REVOCATION_LIFETIME_MS));
     await jobs.enqueue(ERASURE_JOB_NAME, userId);
   });
@@ -51,9 +55,14 @@ export async function requestDeletionWithCode(
 export async function eraseAccounts(dependencies: Dependencies): Promise<number> {
   const accounts = await dependencies.repositories.erasure.listMarkedAccounts();
 
-  for (const { userId } of accounts) {
+  for (const { userId, shouldDeleteContent } of accounts) {
     await dependencies.runTransaction(async ({ erasure, photos }) => {
       await erasure.closeProjectsOfLastOrganiser(userId);
+      if (shouldDeleteContent) {
+        await erasure.deleteComments(userId);
+        await photos.detach('contribution', await erasure.deleteContributions(userId));
+      }
+      await photos.detach('response', await erasure.deleteResponses(userId));
       await photos.detach('avatar', [userId]);
       await erasure.deleteAccount(userId);
     });

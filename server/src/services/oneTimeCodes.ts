@@ -34,6 +34,14 @@ export async function sendCode(
   const language = requestedLanguage ?? user?.language ?? FALLBACK_LANGUAGE;
   const code = generateCode();
 
+  // The code is stored only once it is sent, so a refunded request gives no new attempts.
+  try {
+    await mailer.sendMail({ to: email, ...composeCodeMail(purpose, language, code) });
+  } catch (error) {
+    await rateLimiters.refundCodeRequest(email);
+    throw error;
+  }
+
   await repositories.oneTimeCodes.upsert({
     email,
     purpose,
@@ -41,7 +49,6 @@ export async function sendCode(
     language,
     expiresAt: getTimestamp(clock, SIGN_IN_CODE_LIFETIME_MS),
   });
-  await mailer.sendMail({ to: email, ...composeCodeMail(purpose, language, code) });
 }
 
 /** Invalidates a correct code and returns the language that it was sent in. */

@@ -28,5 +28,7 @@ export function createPhotoRepository(tables) {
         row => row.ownerType === ownerType && ownerIds.includes(row.ownerId),
       );
     },
+
+    listOrphanedKeys: async () => [],
   };
 }
