@@ -40,6 +40,7 @@ const editableContributionSchema = positionSchema.extend({
   photoKeys: photoKeysSchema,
 });
 const editableFields = editableContributionSchema.shape;
+const photoFieldSchema = editableContributionSchema.pick({ photoKeys: true });
 
 export const contributionInputSchema = editableContributionSchema
   .extend({
@@ -51,10 +52,13 @@ export const contributionInputSchema = editableContributionSchema
     address: editableFields.address.default(null),
     photoKeys: editableFields.photoKeys.default([]),
   })
-  .refine(
-    ({ type, photoKeys }) => type !== 'building' || photoKeys.length > 0,
-    describeRule('photoRequired', 'must hold at least 1 key when type is building', ['photoKeys']),
-  )
+  .refine(({ type, photoKeys }) => type !== 'building' || photoKeys.length > 0, {
+    ...describeRule('photoRequired', 'must hold at least 1 key when type is building', [
+      'photoKeys',
+    ]),
+    // By default zod skips a refinement while any other field is missing.
+    when: ({ value }) => photoFieldSchema.safeParse(value).success,
+  })
   .refine(
     ({ type, theme }) => type === 'idea' || theme === null,
     describeRule('themeNotAllowed', 'must be absent unless type is idea', ['theme']),

@@ -2,11 +2,14 @@ import { z } from 'zod';
 
 import { contributionTypeSchema } from './contributions';
 import { boundingBoxParameterSchema, positionSchema } from './geometry';
+import type { BoundingBox } from './geometry';
 import { idSchema } from './primitives';
 import { projectSchema } from './projects';
 
-/** With more contributions than this in the bbox, `GET /map` returns clusters instead of pins. */
 export const MAP_MAX_PIN_COUNT = 500;
+/** For privacy the phone sends no bbox under 0.02 degrees, so zooming in cannot narrow it further. */
+const SMALLEST_BBOX_MAX_SPAN_DEGREES = 0.021;
+const SMALLEST_BBOX_MAX_PIN_COUNT = 5000;
 /** `GET /map` returns the zones of this many projects at most, the newest first. */
 export const MAP_MAX_ZONE_COUNT = 100;
 
@@ -35,3 +38,14 @@ export const mapContentSchema = z.object({
   zones: z.array(mapZoneSchema),
 });
 export type MapContent = z.infer<typeof mapContentSchema>;
+
+/** Returns the length of the longer side. */
+export function getSpanDegrees([west, south, east, north]: BoundingBox): number {
+  return Math.max(east - west, north - south);
+}
+
+/** With more contributions than this in the bbox, `GET /map` returns clusters instead of pins. */
+export function getMaxPinCount(boundingBox: BoundingBox): number {
+  const isSmallest = getSpanDegrees(boundingBox) <= SMALLEST_BBOX_MAX_SPAN_DEGREES;
+  return isSmallest ? SMALLEST_BBOX_MAX_PIN_COUNT : MAP_MAX_PIN_COUNT;
+}

@@ -160,7 +160,7 @@ CREATE TABLE map_cells (
   PRIMARY KEY (resolution, x, y, type, project_id)
 ) WITH (fillfactor = 80);
 
-CREATE VIEW map_resolutions (resolution) AS VALUES (1024), (256), (64), (16);
+CREATE VIEW map_resolutions (resolution) AS VALUES (256), (64), (16);
 
 CREATE TABLE contribution_search_texts (
   id uuid NOT NULL,

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { pipeline, Readable } from 'node:stream';
+import { TextDecoderStream } from 'node:stream/web';
 
 import { parse } from 'csv-parse';
 import type { Info } from 'csv-parse';

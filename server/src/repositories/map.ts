@@ -1,5 +1,5 @@
 import type { BoundingBox } from '@nabura/domain/geometry';
-import { MAP_MAX_PIN_COUNT, MAP_MAX_ZONE_COUNT } from '@nabura/domain/map';
+import { getMaxPinCount, getSpanDegrees, MAP_MAX_ZONE_COUNT } from '@nabura/domain/map';
 import type { MapContent, MapQuery } from '@nabura/domain/map';
 
 import type { Database } from '../database/database';
@@ -52,26 +52,24 @@ const ZONES = `
   ORDER BY created_at DESC, id DESC
   LIMIT ${MAP_MAX_ZONE_COUNT}`;
 
-function getSpanDegrees([west, south, east, north]: BoundingBox): number {
-  return Math.max(east - west, north - south, MIN_SPAN_DEGREES);
-}
-
 /** Returns a power of 2, so that each stored cell lies in exactly one cluster. */
 export function getClustersPerDegree(boundingBox: BoundingBox): number {
-  return 2 ** Math.floor(Math.log2(MAX_CLUSTERS_ACROSS / getSpanDegrees(boundingBox)));
+  const spanDegrees = Math.max(getSpanDegrees(boundingBox), MIN_SPAN_DEGREES);
+  return 2 ** Math.floor(Math.log2(MAX_CLUSTERS_ACROSS / spanDegrees));
 }
 
 export function createMapRepository(database: Database) {
   return {
     /** A cluster at the edge of the box also counts contributions just outside it. */
     async findContent(userId: string, { bbox, type }: MapQuery): Promise<MapContent> {
+      const maxPinCount = getMaxPinCount(bbox);
       const [content] = await database.queryRows<MapContent>(
         `WITH ${EXCLUSIONS},
            pins AS (
              SELECT id, type, location[1] AS lat, location[0] AS lng, like_count AS "likeCount"
-             FROM (${selectPinsInBox(type)} LIMIT ${MAP_MAX_PIN_COUNT + 1}) AS pins
+             FROM (${selectPinsInBox(type)} LIMIT ${maxPinCount + 1}) AS pins
            ),
-           overflow AS (SELECT FROM pins OFFSET ${MAP_MAX_PIN_COUNT})
+           overflow AS (SELECT FROM pins OFFSET ${maxPinCount})
          SELECT
            (SELECT coalesce(json_agg(pins), '[]') FROM pins
             WHERE NOT EXISTS (TABLE overflow)) AS pins,

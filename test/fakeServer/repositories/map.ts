@@ -1,5 +1,5 @@
 import { isInsideBoundingBox } from '@nabura/domain/geometry';
-import { MAP_MAX_PIN_COUNT } from '@nabura/domain/map';
+import { getMaxPinCount } from '@nabura/domain/map';
 import { canReadProject } from '@nabura/domain/permissions';
 import { getZoneBoundingBox } from '@nabura/domain/zones';
 
@@ -36,7 +36,7 @@ export function createMapRepository(tables) {
         .filter(row => hasOverlap(getZoneBoundingBox(row.zone), query.bbox))
         .map(({ id, title, zone }) => ({ id, title, zone }));
 
-      return pins.length > MAP_MAX_PIN_COUNT
+      return pins.length > getMaxPinCount(query.bbox)
         ? { pins: [], clusters: groupIntoClusters(pins, getClustersPerDegree(query.bbox)), zones }
         : { pins, clusters: [], zones };
     },
