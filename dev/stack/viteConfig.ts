@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { transformAsync } from '@babel/core';
-import type { InlineConfig, Plugin } from 'vite';
+import type { InlineConfig, Logger, Plugin } from 'vite';
 
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../paths';
 
@@ -31,6 +31,21 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** Omits the proxy's error for the socket of a closed page. */
+async function createViteLogger(): Promise<Logger> {
+  const { createLogger } = await import('vite');
+  const logger = createLogger('warn', { allowClearScreen: false });
+
+  return {
+    ...logger,
+    error: (message, options) => {
+      if (!message.includes('ws proxy')) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 export async function createViteConfig(linkHost: string): Promise<InlineConfig> {
   const { default: createReactPlugin } = await import('@vitejs/plugin-react');
 
@@ -40,7 +55,7 @@ export async function createViteConfig(linkHost: string): Promise<InlineConfig> 
     // Vite and its plugins recognise prebundled dependencies by `node_modules` in the path.
     cacheDir: path.join(DATA_DIRECTORY, 'node_modules/.vite'),
     logLevel: 'warn',
-    clearScreen: false,
+    customLogger: await createViteLogger(),
     plugins: [createReactPlugin(), workletsPlugin],
     define: { __DEV__: 'true', global: 'globalThis', LINK_HOST: JSON.stringify(linkHost) },
     resolve: {

@@ -29,19 +29,21 @@ const REACTION_PERIOD_DAYS = 5;
 
 const random = createSeededRandom(3);
 
+async function uploadPhotos(context: SeedContext, contribution: SeededContribution) {
+  const uploads = contribution.scenes.map(scene =>
+    context.uploadPicture(contribution.author, drawScene(scene, random.getInteger(0, 9999))),
+  );
+  return { ...contribution, photoKeys: await Promise.all(uploads) };
+}
+
 async function postContribution(
   context: SeedContext,
   projectId: string,
-  contribution: SeededContribution,
+  contribution: SeededContribution & { photoKeys: string[] },
 ) {
-  const { type, theme, title, description, author, location, scenes, ageDays } = contribution;
+  const { type, theme, title, description, author, location, photoKeys, ageDays } = contribution;
 
   context.setDaysAgo(ageDays);
-  const photoKeys = await Promise.all(
-    scenes.map(scene =>
-      context.uploadPicture(author, drawScene(scene, random.getInteger(0, 9999))),
-    ),
-  );
   await context.sendRequest(author, 'POST', '/contributions', {
     id: getSeedId(title),
     projectId,
@@ -87,7 +89,9 @@ async function addReactions(
 
 export async function runSeedStep(context: SeedContext): Promise<void> {
   for (const [project, contributions] of CONTRIBUTIONS_BY_PROJECT) {
-    for (const contribution of contributions) {
+    const uploads = contributions.map(contribution => uploadPhotos(context, contribution));
+
+    for (const contribution of await Promise.all(uploads)) {
       await postContribution(context, project.id, contribution);
       await addReactions(context, project.organiser, contribution);
     }
