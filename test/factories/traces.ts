@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEGREE_LENGTH_M } from '@nabura/domain/edges';
+import { DEGREE_LENGTH_M, getLongitudeDegreeLengthM } from '@nabura/domain/edges';
 
 import { readBody } from './clients';
 import { PROJECT_CENTER } from './projects';
@@ -10,8 +10,7 @@ const STEP_M = 20;
 const STEP_MS = 15_000;
 
 export function movePosition({ lat, lng }, northM, eastM = 0) {
-  const longitudeDegreeM = DEGREE_LENGTH_M * Math.cos((lat * Math.PI) / 180);
-  return { lat: lat + northM / DEGREE_LENGTH_M, lng: lng + eastM / longitudeDegreeM };
+  return { lat: lat + northM / DEGREE_LENGTH_M, lng: lng + eastM / getLongitudeDegreeLengthM(lat) };
 }
 
 /** Returns a walk due north, with a point about every 20 m. */

@@ -1,8 +1,14 @@
+import { measureEdgeDistanceM } from '@nabura/domain/edges';
+import type { Edge } from '@nabura/domain/edges';
+import { toCoordinates } from '@nabura/domain/geometry';
 import type { Position } from '@nabura/domain/geometry';
 import type { TraceSegment } from '@nabura/domain/traces';
 
 import { getTrimmingCircle, isInsideCircle } from './privacyZones';
 import type { Circle, ZoneGeometry } from './privacyZones';
+
+/** Bounds the error of `measureEdgeDistanceM` at the largest radius, up to latitude 85. */
+const PLANAR_ERROR_M = 0.5;
 
 export interface TrimmingResult {
   /** Neither a point of these segments nor the line between two of them touches a zone. */
@@ -11,31 +17,13 @@ export interface TrimmingResult {
   hidden: TraceSegment[];
 }
 
-/** Takes the short way round, also across the antimeridian. */
-function subtractLongitudes(minuend: number, subtrahend: number): number {
-  return ((minuend - subtrahend + 540) % 360) - 180;
-}
-
-function findNearestEdgePosition(start: Position, end: Position, target: Position): Position {
-  const lngScale = Math.cos((target.lat * Math.PI) / 180);
-  const edgeLng = subtractLongitudes(end.lng, start.lng);
-  const edgeX = edgeLng * lngScale;
-  const edgeY = end.lat - start.lat;
-  const targetX = subtractLongitudes(target.lng, start.lng) * lngScale;
-  const targetY = target.lat - start.lat;
-
-  const squaredLength = edgeX ** 2 + edgeY ** 2;
-  if (squaredLength === 0) {
-    return start;
-  }
-
-  const fraction = Math.max(0, Math.min(1, (targetX * edgeX + targetY * edgeY) / squaredLength));
-  return { lat: start.lat + fraction * edgeY, lng: start.lng + fraction * edgeLng };
-}
-
 function touchesCircle(start: Position, end: Position, circle: Circle): boolean {
-  const nearestPosition = findNearestEdgePosition(start, end, circle.center);
-  return [start, end, nearestPosition].some(position => isInsideCircle(position, circle));
+  const edge: Edge = [toCoordinates(start), toCoordinates(end)];
+  return (
+    isInsideCircle(start, circle) ||
+    isInsideCircle(end, circle) ||
+    measureEdgeDistanceM(circle.center, edge) <= circle.radiusM + PLANAR_ERROR_M
+  );
 }
 
 /** Splits `segments` at `zones`. It adds no point, since one on a circle would mark that circle. */
