@@ -4,13 +4,8 @@ import { trimSegments } from '../../location/trimming';
 import type { SendContext } from '../outbox/outboxKind';
 import { storeLocalTrip } from './localTrips';
 import { PRIVACY_ZONE_COLLECTION } from './privacyZoneStorage';
-import {
-  deleteTrace,
-  fetchTrace,
-  fetchTracePage,
-  putTrace,
-  replaceCachedTrace,
-} from './traceRequests';
+import { replaceCachedTrace } from './traceCache';
+import { deleteTrace, fetchTrace, fetchTracePage, putTrace } from './traceRequests';
 
 /** Cuts the current zones out of the server's `trace`, and resolves with what is left of it. */
 export async function trimUploadedTrace(
