@@ -1,12 +1,14 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useAccount } from '../context/AccountContext';
 import type { Outbox } from '../offline/outbox';
 import { compareQueueOrder } from '../offline/outboxItem';
 import type { OutboxEntry, OutboxItem } from '../offline/outboxItem';
+import { getOutboxKind } from '../store/outbox/kindRegistry';
 import { enqueueEntry, isItemOfKind } from '../store/outbox/outboxKind';
 import type { OutboxKind } from '../store/outbox/outboxKind';
+import { retractionKind } from '../store/outbox/retractionKind';
 
 type ItemPredicate = (item: OutboxItem) => boolean;
 
@@ -61,4 +63,26 @@ export function useEnqueue<Payload>(kind: OutboxKind<Payload>) {
     (entry: OutboxEntry<Payload>) => enqueueEntry(outbox, kind, entry),
     [outbox, kind],
   );
+}
+
+/** Keeps the item `id` unsent while a form edits it, since sending deletes its photo files. */
+export function useOutboxHold(id: string): void {
+  const { outbox } = useAccount();
+  useEffect(() => outbox.holdItem(id), [outbox, id]);
+}
+
+/** Returns a function that discards an item, and any copy of it that the server already stored. */
+export function useDiscardItem(): (id: string) => Promise<void> {
+  const { outbox } = useAccount();
+
+  return async function discardItem(id) {
+    const item = outbox.getItem(id);
+    const deletionPath = item && getOutboxKind(item).getDeletionPath?.(item);
+
+    await outbox.discardItem(id);
+    if (deletionPath) {
+      // The same id makes the deletion wait for an attempt that is still in flight.
+      await enqueueEntry(outbox, retractionKind, { id, payload: { path: deletionPath } });
+    }
+  };
 }

@@ -10,8 +10,8 @@ test('rounds a position to two decimals', () => {
 });
 
 test('gives two homes in one grid cell the same bounding box', () => {
-  const firstBox = widenBoundingBox([5.121, 52.091, 5.124, 52.094]);
-  const secondBox = widenBoundingBox([5.126, 52.095, 5.129, 52.098]);
+  const firstBox = widenBoundingBox([5.114, 52.084, 5.118, 52.088]);
+  const secondBox = widenBoundingBox([5.122, 52.092, 5.126, 52.096]);
 
   expect(firstBox).toEqual(secondBox);
 });

@@ -1,3 +1,4 @@
+import { getBoundingBoxCenter } from '@nabura/domain/geometry';
 import type { BoundingBox, Position } from '@nabura/domain/geometry';
 
 /** About 1.1 km of latitude: the most precise position that a query sends to the server. */
@@ -11,22 +12,29 @@ export function roundPosition({ lat, lng }: Position): Position {
 }
 
 /**
- * Returns the smallest box on a fixed grid that contains `boundingBox`, so that a map centred on
- * a home does not reveal it. The grid grows with the box, so a small pan repeats the same query.
+ * Returns a box on a fixed grid that contains `boundingBox`. It depends only on the size and the
+ * rounded centre, so a map centred on a home reveals no more than `roundPosition`. The grid grows
+ * with the box, so a small pan repeats the same query.
  */
-export function widenBoundingBox([west, south, east, north]: BoundingBox): BoundingBox {
+export function widenBoundingBox(boundingBox: BoundingBox): BoundingBox {
+  const [west, south, east, north] = boundingBox;
+  const center = getBoundingBoxCenter(boundingBox);
   const spanCellCount = Math.max(east - west, north - south) * GRID_CELLS_PER_DEGREE;
   const stepCellCount = 2 ** Math.max(0, Math.floor(Math.log2(spanCellCount / 4)));
 
-  function snapToGrid(degrees: number, round: (value: number) => number, limit: number): number {
-    const cellIndex = round((degrees * GRID_CELLS_PER_DEGREE) / stepCellCount) * stepCellCount;
-    return Math.max(-limit, Math.min(limit, cellIndex / GRID_CELLS_PER_DEGREE));
+  function widenRange(centerDegrees: number, spanDegrees: number, limitDegrees: number) {
+    const centerCell = Math.round(centerDegrees * GRID_CELLS_PER_DEGREE);
+    const marginCellCount = (spanDegrees * GRID_CELLS_PER_DEGREE + 1) / 2;
+    const minCell = Math.floor((centerCell - marginCellCount) / stepCellCount) * stepCellCount;
+    const maxCell = Math.ceil((centerCell + marginCellCount) / stepCellCount) * stepCellCount;
+
+    return {
+      min: Math.max(minCell / GRID_CELLS_PER_DEGREE, -limitDegrees),
+      max: Math.min(maxCell / GRID_CELLS_PER_DEGREE, limitDegrees),
+    };
   }
 
-  return [
-    snapToGrid(west, Math.floor, 180),
-    snapToGrid(south, Math.floor, 90),
-    snapToGrid(east, Math.ceil, 180),
-    snapToGrid(north, Math.ceil, 90),
-  ];
+  const lngRange = widenRange(center.lng, east - west, 180);
+  const latRange = widenRange(center.lat, north - south, 90);
+  return [lngRange.min, latRange.min, lngRange.max, latRange.max];
 }

@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 
 import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
+import { useContributionEvents } from '../hooks/contributions/useContributionEvents';
 import { useAccountEffects } from '../hooks/useAccountEffects';
 import { LegalDocumentScreen } from '../screens/onboarding/LegalDocumentScreen';
 import { accountScreens } from './accountRoutes';
 import { activityScreens, useActivityEffects } from './activityRoutes';
-import { contributionScreens, useContributionEffects } from './contributionRoutes';
+import { contributionScreens } from './contributionRoutes';
 import { createLinking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import { projectScreens } from './projectRoutes';
@@ -19,7 +20,7 @@ import { traceScreens, useTraceEffects } from './traceRoutes';
 function SignedInEffects() {
   useAccountEffects();
   useActivityEffects();
-  useContributionEffects();
+  useContributionEvents();
   useQuestionnaireEffects();
   useTraceEffects();
   return null;

@@ -90,9 +90,9 @@ export function createOutbox(
     await items.putRecord(entry.id, {
       ...fields,
       ...INITIAL_DELIVERY_STATE,
-      photos: photoIds.map(
-        id => replacedItem?.photos.find(photo => photo.id === id) ?? { id, key: null },
-      ),
+      photos: photoIds
+        .filter(photoLibrary.hasPhoto)
+        .map(id => replacedItem?.photos.find(photo => photo.id === id) ?? { id, key: null }),
       sequenceNumber: replacedItem?.sequenceNumber ?? Math.max(0, ...sequenceNumbers) + 1,
       createdAt: replacedItem?.createdAt ?? new Date(clock.getTimeMs()).toISOString(),
     });
@@ -134,6 +134,7 @@ export function createOutbox(
     discardItem: discardWithDependents,
     /** Removes an item but keeps its photo files, for a caller that turns it back into a draft. */
     withdrawItem: items.removeRecord,
+    holdItem: scheduler.holdItem,
     releasePhotos,
     /** Attempts every pending item now, without waiting for its backoff. */
     sendAllItems: scheduler.sendAllItems,

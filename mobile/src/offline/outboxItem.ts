@@ -17,7 +17,10 @@ export interface OutboxEntry<Payload = unknown> {
   payload: Payload;
   /** Identifies the item on the Unsent screen. */
   title?: string;
-  /** Local photos that `payload` refers to. The outbox deletes the files when it is done. */
+  /**
+   * The photos that `payload` refers to; keys from the server are ignored. The outbox deletes the
+   * local files when it is done.
+   */
   photoIds?: string[];
   /** The item is not sent while the item with this id is still in the outbox. */
   dependsOnId?: string;

@@ -19,12 +19,13 @@ export function createOutboxScheduler(
 ) {
   const sendingIdByQueue = new Map<QueueName, string>();
   const idsExemptFromBackoff = new Set<string>();
+  const heldIds = new Set<string>();
   let cancelTimer: CancelTimer | null = null;
   let isStopped = false;
 
   function canStartItem(item: OutboxItem): boolean {
     const isSending = [...sendingIdByQueue.values()].includes(item.id);
-    return !isSending && !sendingIdByQueue.has(getQueueName(item));
+    return !isSending && !heldIds.has(item.id) && !sendingIdByQueue.has(getQueueName(item));
   }
 
   function startTimer(delayMs: number) {
@@ -76,10 +77,19 @@ export function createOutboxScheduler(
     sendDueItems();
   }
 
+  /** Starts no attempt for the item `id` until the result is called. */
+  function holdItem(id: string): () => void {
+    heldIds.add(id);
+    return () => {
+      heldIds.delete(id);
+      sendDueItems();
+    };
+  }
+
   function stopScheduler() {
     isStopped = true;
     cancelTimer?.();
   }
 
-  return { sendDueItems, sendAllItems, stop: stopScheduler };
+  return { sendDueItems, sendAllItems, holdItem, stop: stopScheduler };
 }

@@ -20,6 +20,7 @@ export interface QueryRequest extends ApiRequest {
 }
 
 export const TAG_TYPES = [
+  'Address',
   'Attendee',
   'Block',
   'Challenge',

@@ -1,5 +1,4 @@
 import type { Middleware } from '@reduxjs/toolkit';
-import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { hasFailureCode } from '../api/failures';
 import type { CollectionDefinition, RecordStorage } from '../offline/recordStorage';
@@ -92,7 +91,11 @@ export function createCachePersistence({ clock, crashReporter }: Platform, stora
   async function storeChange(cacheKey: string, entry: QueryEntry, previousEntry: QueryEntry) {
     if (hasFailureCode(entry?.error, 'not_found')) {
       await collection.removeRecord(cacheKey);
-    } else if (entry?.status === QueryStatus.fulfilled && entry.data !== previousEntry?.data) {
+    } else if (
+      entry?.endpointName &&
+      entry.data !== undefined &&
+      entry.data !== previousEntry?.data
+    ) {
       await saveQuery(cacheKey, entry.endpointName, entry.originalArgs, entry.data);
     }
   }

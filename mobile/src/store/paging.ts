@@ -42,3 +42,9 @@ export async function fetchAllPages<Item>(
 
   return { data: items };
 }
+
+/** Keeps the first of the items that share an id. */
+export function removeDuplicateItems<Item extends { id: string }>(items: Item[]): Item[] {
+  const seenIds = new Set<string>();
+  return items.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+}

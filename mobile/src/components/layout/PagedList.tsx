@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { listPagedItems } from '../../store/paging';
+import { listPagedItems, removeDuplicateItems } from '../../store/paging';
 import { ErrorView } from '../states/ErrorView';
-import { NextPageStatus } from '../states/NextPageStatus';
+import { fetchNextPageIfIdle, NextPageStatus } from '../states/NextPageStatus';
 import type { PagedQuery } from '../states/NextPageStatus';
 import { ListSkeleton } from '../states/Skeletons';
 import { ItemList } from './ItemList';
@@ -27,14 +27,13 @@ export function PagedList<Item extends { id: string }>({
   skeleton = <ListSkeleton />,
   ...listProps
 }: PagedListProps<Item>) {
-  const { currentData, error, isError, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const { currentData, error, isError, refetch } = query;
   const refreshControl = useRefreshControl(refetch);
 
-  const items = useMemo(() => {
-    const leadingIds = new Set(leadingItems?.map(item => item.id));
-    const fetchedItems = listPagedItems(currentData).filter(item => !leadingIds.has(item.id));
-    return [...(leadingItems ?? []), ...fetchedItems];
-  }, [leadingItems, currentData]);
+  const items = useMemo(
+    () => removeDuplicateItems([...(leadingItems ?? []), ...listPagedItems(currentData)]),
+    [leadingItems, currentData],
+  );
 
   function renderPlaceholder() {
     if (currentData) {
@@ -43,17 +42,11 @@ export function PagedList<Item extends { id: string }>({
     return isError ? <ErrorView error={error} onRetry={refetch} /> : skeleton;
   }
 
-  function handleEndReached() {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }
-
   return (
     <ItemList
       data={items}
       refreshControl={refreshControl}
-      onEndReached={handleEndReached}
+      onEndReached={() => fetchNextPageIfIdle(query)}
       onEndReachedThreshold={1.5}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={<NextPageStatus query={query} />}

@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocateDevice, usePosition } from '../../hooks/useLocation';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import type { LocationSample } from '../../platform/location';
-import type { MapCamera } from '../../platform/maps';
+import type { MapCamera, MapSource } from '../../platform/maps';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
@@ -27,6 +27,10 @@ interface LocationFieldProps {
   pin: PinAppearance;
   /** Drawn on the map, and shown whole while there is no pin. */
   zone?: Zone;
+  /** Drawn above `zone`. */
+  overlay?: MapSource;
+  /** The zoom level at which the pin is shown. */
+  pinZoom?: number;
   height?: number;
   annotation?: string;
   error?: string;
@@ -38,6 +42,8 @@ export function LocationField({
   onChange,
   pin,
   zone,
+  overlay,
+  pinZoom = STREET_ZOOM,
   height = 200,
   annotation,
   error,
@@ -47,16 +53,16 @@ export function LocationField({
   const devicePosition = usePosition();
   const { locateDevice, isLocating } = useLocateDevice();
   const { mapRef, moveCamera } = useMapCamera();
-  const sources = useMemo(() => [createZoneSource(zone ? [zone] : [], theme)], [zone, theme]);
+  const zoneSource = useMemo(() => createZoneSource(zone ? [zone] : [], theme), [zone, theme]);
 
   function selectCamera(): MapCamera {
     if (value) {
-      return { center: value, zoom: STREET_ZOOM };
+      return { center: value, zoom: pinZoom };
     }
     if (zone) {
       return createZoneCamera(zone);
     }
-    return devicePosition ? { center: devicePosition, zoom: STREET_ZOOM } : OVERVIEW_CAMERA;
+    return devicePosition ? { center: devicePosition, zoom: pinZoom } : OVERVIEW_CAMERA;
   }
 
   // Zoom in on the first pin, and follow the zone until there is one.
@@ -64,13 +70,13 @@ export function LocationField({
   const cameraSubject = value ? 'pin' : zone;
   useEffect(() => {
     resetCamera();
-  }, [cameraSubject]);
+  }, [cameraSubject, pinZoom]);
 
   const [placePinAtDevice] = useAsyncAction(async () => {
     const sample = await locateDevice();
     if (sample) {
       onChange({ lat: sample.lat, lng: sample.lng }, sample);
-      moveCamera({ center: sample, zoom: STREET_ZOOM });
+      moveCamera({ center: sample, zoom: pinZoom });
     }
   });
 
@@ -89,7 +95,7 @@ export function LocationField({
           accessibilityLabel={t('location.label')}
           isInteractive
           initialCamera={selectCamera()}
-          sources={sources}
+          sources={overlay ? [zoneSource, overlay] : [zoneSource]}
           markers={marker ? [marker] : []}
           onPress={onChange}
         />

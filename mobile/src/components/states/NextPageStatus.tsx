@@ -12,6 +12,13 @@ export interface PagedQuery<Item> extends QueryState<PagedData<Item>> {
   fetchNextPage: () => unknown;
 }
 
+/** After an error only the button fetches, so that scrolling does not repeat a failing request. */
+export function fetchNextPageIfIdle(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetching && !query.isError) {
+    query.fetchNextPage();
+  }
+}
+
 /** The end of a paged list while more pages exist. */
 export function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();

@@ -6,10 +6,12 @@ import type { OutboxKind, SendContext } from './outboxKind';
 import { preferenceKind } from './preferenceKind';
 import { PROJECT_KINDS } from './projectKinds';
 import { QUESTIONNAIRE_KINDS } from './questionnaireKinds';
+import { retractionKind } from './retractionKind';
 import { TRACE_KINDS } from './traceKinds';
 
 const OUTBOX_KINDS: OutboxKind[] = [
   preferenceKind,
+  retractionKind,
   ...ACCOUNT_KINDS,
   ...ACTIVITY_KINDS,
   ...CONTRIBUTION_KINDS,

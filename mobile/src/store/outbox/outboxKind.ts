@@ -31,6 +31,8 @@ export interface OutboxKind<Payload = unknown> {
   category: OutboxCategory | 'choice';
   /** Returns the form that edits the unsent item. The form queues the same id again. */
   getEditTarget?(item: OutboxItem<Payload>): RouteTarget;
+  /** Returns the path that deletes what the item creates. See `retractionKind`. */
+  getDeletionPath?(item: OutboxItem<Payload>): string | undefined;
   /** Sends `payload` and updates the cache before it resolves. Must be idempotent. */
   sendPayload(payload: Payload, context: SendContext): Promise<unknown>;
 }

@@ -1,1 +1,17 @@
-export const feed = {};
+export const feed = {
+  title: 'In der Nähe',
+  upcomingEvents: 'Kommende Veranstaltungen',
+  newItems: 'Neu',
+  join: {
+    title: 'Alles beginnt mit einem Projekt',
+    message: 'Hier erscheinen Ideen, Orte und Veranstaltungen deiner Nachbarn.',
+    action: 'Bei einem Projekt in der Nähe mitmachen',
+    hint: 'Mitglieder können posten und mitreden.',
+  },
+  empty: {
+    title: 'Hier ist noch nichts',
+    contributions: 'Mach den Anfang und setze etwas auf die Karte.',
+    organiserItems: 'Sobald die Projektleitung etwas plant, siehst du es hier.',
+    showAll: 'Alles anzeigen',
+  },
+};

@@ -1,1 +1,27 @@
-export const outbox = {};
+export const outbox = {
+  title: 'Nicht gesendet',
+  introduction: 'Das bleibt sicher auf deinem Handy, bis es gesendet ist.',
+  retryAll: 'Alle erneut senden',
+  photoCount_one: '{{count}} Foto',
+  photoCount_other: '{{count}} Fotos',
+  empty: {
+    title: 'Alles ist gesendet',
+    message: 'Was du ohne Verbindung schreibst, wartet hier und wird von selbst gesendet.',
+  },
+  discard: {
+    title: 'Eintrag verwerfen?',
+    message: 'Er wird nicht gesendet und von deinem Handy entfernt.',
+  },
+  categories: {
+    challenge: 'Challenge',
+    comment: 'Kommentar',
+    contribution: 'Beitrag',
+    event: 'Veranstaltung',
+    flag: 'Gemeldeter Verstoß',
+    project: 'Projekt',
+    questionnaire: 'Fragebogen',
+    response: 'Antworten',
+    supportMessage: 'Nachricht an den Support',
+    trace: 'Route',
+  },
+};

@@ -1,1 +1,17 @@
-export const map = {};
+export const map = {
+  label: 'Kaart van de buurt',
+  locate: 'Toon mijn positie',
+  loadError: 'De pins konden niet worden bijgewerkt.',
+  zones: {
+    title: 'Projectgebieden',
+    hide: 'Projectgebieden verbergen',
+    show: 'Projectgebieden tonen',
+    goTo: 'Toon op de kaart',
+  },
+  popular: {
+    title: 'Populair hier',
+    empty:
+      'In dit deel van de kaart staat nog niets. Tik op + of houd de kaart ingedrukt om iets toe te voegen.',
+    loadError: 'Deze lijst kon niet worden geladen.',
+  },
+};
