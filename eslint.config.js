@@ -26,6 +26,7 @@ const MOBILE_PATTERNS = [
   TOOLING_PATTERN,
   { regex: '^(@nabura/|(\\.\\./)+)server(/|$)', message: 'mobile must not import server.' },
   { regex: '^(\\.\\.?/)+native/', message: 'Only mobile/index.js imports native/.' },
+  { regex: '^date-fns(/locale)?$', message: 'Metro does not tree-shake; import one function.' },
   { group: ['react-dom', 'react-native-web', 'node:*'], message: 'Not available on the phone.' },
 ];
 const NATIVE_LIBRARY_PATTERN = {

@@ -1,14 +1,14 @@
 import { contributionInputSchema } from '@nabura/domain/contributions';
 import type { ContributionInput } from '@nabura/domain/contributions';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { useToast } from '../../components/common/ToastProvider';
 import { useAccount } from '../../context/AccountContext';
 import type { CollectionDefinition } from '../../offline/recordStorage';
+import { useFormDraft } from '../useFormDraft';
 import { useSchemaResolver } from '../useSchemaResolver';
 import { useCollection } from '../useStoredRecords';
 
@@ -34,10 +34,8 @@ export function useContributionForm(
 ) {
   const { t } = useTranslation(['contributions', 'common']);
   const { outbox } = useAccount();
-  const { showError } = useToast();
   const drafts = useCollection(DRAFT_COLLECTION);
   const [restoredDraft] = useState(() => drafts.getRecord(draftId));
-  const isDraftRemoved = useRef(false);
 
   const form = useForm<ContributionFormValues, unknown, ContributionInput>({
     resolver: useSchemaResolver(contributionInputSchema, {
@@ -47,30 +45,15 @@ export function useContributionForm(
     defaultValues: restoredDraft ?? initialValues,
   });
 
-  const { subscribe, getValues, formState } = form;
+  const { getValues, formState } = form;
   const hasUnsavedInput =
     !!restoredDraft || AUTHORED_FIELD_NAMES.some(name => formState.dirtyFields[name]);
 
-  useEffect(() => {
-    if (!hasUnsavedInput) {
-      drafts.removeRecord(draftId).catch(showError);
-      return undefined;
-    }
-
-    function saveDraft() {
-      if (!isDraftRemoved.current) {
-        drafts.putRecord(draftId, getValues()).catch(showError);
-      }
-    }
-
-    saveDraft();
-    return subscribe({ formState: { values: true }, callback: saveDraft });
-  }, [hasUnsavedInput, drafts, draftId, getValues, subscribe, showError]);
+  const draft = useFormDraft(form, drafts, draftId, hasUnsavedInput);
 
   /** Also deletes the draft's photo files, unless the outbox now holds them. */
   async function removeDraft(): Promise<void> {
-    isDraftRemoved.current = true;
-    await drafts.removeRecord(draftId);
+    await draft.removeDraft();
     await outbox.releasePhotos(getValues('photoKeys') ?? []);
   }
 
