@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { readAllPages, readBody } from './clients';
-import { createProjectWithMember, PROJECT_CENTER } from './projects';
+import { buildZone, createProjectWithMember, PROJECT_CENTER } from './projects';
 
 export function buildContributionInput(project, overrides = {}) {
   return {
@@ -25,6 +25,26 @@ export async function createProjectWithContribution(server, overrides = {}) {
   const { project, organiser, member } = await createProjectWithMember(server);
   const contribution = await createContribution(member, project, overrides);
   return { project, organiser, member, contribution };
+}
+
+let isolatedProjectCount = 0;
+
+/**
+ * Like `createProjectWithMember`, one degree away from every other project. Also returns its
+ * `center`, a `bbox` around it, and `postContribution`, with which the member posts a second later.
+ */
+export async function createIsolatedProject(server) {
+  isolatedProjectCount += 1;
+  const center = { lat: 50, lng: isolatedProjectCount - 170 };
+  const bbox = [center.lng - 0.1, center.lat - 0.1, center.lng + 0.1, center.lat + 0.1].join();
+  const fixture = await createProjectWithMember(server, { zone: buildZone(center) });
+
+  function postContribution(overrides = {}) {
+    server.clock.advanceTime(1000);
+    return createContribution(fixture.member, fixture.project, { ...center, ...overrides });
+  }
+
+  return { ...fixture, center, bbox, postContribution };
 }
 
 export function createComment(author, contribution, body = 'Good idea!') {
