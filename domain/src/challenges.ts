@@ -55,3 +55,17 @@ export type Challenge = z.infer<typeof challengeSchema>;
 export function isChallengeCompleted(challenge: ChallengeSummary): boolean {
   return challenge.isParticipating && challenge.progressValue >= challenge.target;
 }
+
+/** Returns `challenge` as it is once the caller has joined or left it. */
+export function applyParticipation(challenge: Challenge, isParticipating: boolean): Challenge {
+  const { progressValue, target } = challenge;
+  const countChange = Number(isParticipating) - Number(challenge.isParticipating);
+
+  return {
+    ...challenge,
+    isParticipating,
+    participantCount: challenge.participantCount + countChange,
+    completedCount: challenge.completedCount + (progressValue >= target ? countChange : 0),
+    groupProgressValue: challenge.groupProgressValue + countChange * progressValue,
+  };
+}

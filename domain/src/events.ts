@@ -82,9 +82,7 @@ export const eventTimeframeQuerySchema = pageQuerySchema.extend({
 export type EventTimeframeQuery = z.infer<typeof eventTimeframeQuerySchema>;
 
 /** `GET /events/:id/attendees` lists "going" before "maybe", each in the order of answering. */
-export const attendeeSchema = z.object({
-  userId: idSchema,
-  person: personSchema,
+export const attendeeSchema = personSchema.extend({
   answer: rsvpAnswerSchema.exclude(['no']),
   updatedAt: timestampSchema,
 });
@@ -93,4 +91,18 @@ export type Attendee = z.infer<typeof attendeeSchema>;
 /** An event accepts RSVPs until it ends or is cancelled. */
 export function isEventOpen(event: EventSummary, nowMs: number): boolean {
   return !event.isCancelled && !hasEnded(event, nowMs);
+}
+
+/** Returns `event` as it is once the caller's RSVP has changed to `answer`. */
+export function applyRsvp<Value extends Attendance>(event: Value, answer: RsvpAnswer): Value {
+  function getCountChange(countedAnswer: RsvpAnswer): number {
+    return Number(answer === countedAnswer) - Number(event.rsvpAnswer === countedAnswer);
+  }
+
+  return {
+    ...event,
+    rsvpAnswer: answer,
+    goingCount: event.goingCount + getCountChange('going'),
+    maybeCount: event.maybeCount + getCountChange('maybe'),
+  };
 }

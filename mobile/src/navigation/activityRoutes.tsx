@@ -1,7 +1,9 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
 export type ActivityRoutes = {
-  EventList: { projectId?: string } | undefined;
+  EventList: { projectId?: string; filter?: 'upcoming' | 'own' | 'past' } | undefined;
+  AttendeeList: { eventId: string };
+  ChallengeList: { projectId?: string } | undefined;
   EventDetail: { eventId: string };
   EventForm: { projectId: string; eventId?: string };
   ChallengeDetail: { challengeId: string };

@@ -1,4 +1,5 @@
 import type { Attendee, RsvpAnswer } from '@nabura/domain/events';
+import type { Person } from '@nabura/domain/users';
 
 import type { Database } from '../database/database';
 import { PAGE_QUERY_LIMIT } from '../pagination';
@@ -13,17 +14,19 @@ interface Rsvp {
   updatedAt: string;
 }
 
+type AttendeeRow = Omit<Attendee, keyof Person> & { person: Person };
+
 export function createRsvpRepository(database: Database) {
   return {
     /** Leaves out the people whom the user blocked. */
-    listAttendees(
+    async listAttendees(
       eventId: string,
       userId: string,
       cursor: (TimeCursor & { answer: RsvpAnswer }) | null,
     ): Promise<Attendee[]> {
       const { answer, time, id } = cursor ?? { answer: 'going', ...BEFORE_OLDEST };
-      return database.queryRows(
-        `SELECT user_id AS "userId", person, answer, updated_at AS "updatedAt"
+      const rows = await database.queryRows<AttendeeRow>(
+        `SELECT person, answer, updated_at AS "updatedAt"
          FROM attendees
          WHERE event_id = $2 AND (answer, updated_at, user_id) > ($3, $4, $5)
            AND user_id <> ALL (${BLOCKED_USER_IDS})
@@ -31,6 +34,7 @@ export function createRsvpRepository(database: Database) {
          LIMIT ${PAGE_QUERY_LIMIT}`,
         [userId, eventId, answer, time, id],
       );
+      return rows.map(({ person, ...rsvp }) => ({ ...person, ...rsvp }));
     },
 
     async upsert({ eventId, userId, answer, updatedAt }: Rsvp): Promise<void> {

@@ -21,7 +21,7 @@ export async function listAttendees(
   await getEvent(dependencies, userId, eventId);
 
   const rows = await dependencies.repositories.rsvps.listAttendees(eventId, userId, cursor);
-  return createPage(rows, row => ({ answer: row.answer, time: row.updatedAt, id: row.userId }));
+  return createPage(rows, row => ({ answer: row.answer, time: row.updatedAt, id: row.id }));
 }
 
 /** Repeating the stored answer succeeds even after the event has closed. */

@@ -6,19 +6,18 @@ import { findPerson } from './users';
 export function listAttendees(tables, eventId) {
   return tables.rsvps
     .filter(row => row.eventId === eventId && row.answer !== 'no')
-    .map(({ eventId: _eventId, ...row }) => ({ ...row, person: findPerson(tables, row.userId) }))
+    .map(row => ({ ...row, person: findPerson(tables, row.userId) }))
     .filter(row => row.person);
 }
 
 export function createRsvpRepository(tables) {
   return {
     async listAttendees(eventId, userId, cursor) {
-      return selectPage(
-        listAttendees(tables, eventId).filter(row => !hasBlocked(tables, userId, row.userId)),
-        row => ({ answer: row.answer, time: row.updatedAt, id: row.userId }),
-        cursor,
-        'ascending',
-      );
+      const rows = listAttendees(tables, eventId)
+        .filter(row => !hasBlocked(tables, userId, row.userId))
+        .map(({ person, answer, updatedAt }) => ({ ...person, answer, updatedAt }));
+      const getSortKey = row => ({ answer: row.answer, time: row.updatedAt, id: row.id });
+      return selectPage(rows, getSortKey, cursor, 'ascending');
     },
 
     async upsert(rsvp) {

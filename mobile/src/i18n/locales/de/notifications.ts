@@ -1,1 +1,51 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Neuigkeiten',
+  buttonLabel_one: 'Neuigkeiten, {{count}} neue',
+  buttonLabel_other: 'Neuigkeiten, {{count}} neue',
+  sections: {
+    unread: 'Neu',
+    read: 'Früher',
+  },
+  empty: {
+    title: 'Noch ist alles ruhig',
+    message: 'Hier erscheinen Kommentare, Likes, Antworten und Neues aus deinen Projekten.',
+    action: 'Sehen, was los ist',
+  },
+  kinds: {
+    comment: '{{name}} hat kommentiert',
+    reply: '{{name}} hat auch kommentiert',
+    like: '{{name}} gefällt das',
+    review: 'Antwort der Projektleitung',
+    contribution_hidden: 'Dein Beitrag wurde ausgeblendet',
+    contribution_restored: 'Dein Beitrag ist wieder sichtbar',
+    comment_hidden: 'Dein Kommentar wurde ausgeblendet',
+    comment_restored: 'Dein Kommentar ist wieder sichtbar',
+    event_created: 'Neue Veranstaltung',
+    event_changed: 'Veranstaltung geändert',
+    event_cancelled: 'Veranstaltung abgesagt',
+    challenge_created: 'Neue Challenge',
+    challenge_changed: 'Challenge geändert',
+    questionnaire_opened: 'Neuer Fragebogen',
+  },
+  likeWithOthers_one: '{{name}} und {{count}} weiteren Person gefällt das',
+  likeWithOthers_other: '{{name}} und {{count}} anderen gefällt das',
+  permission: {
+    title: 'Erinnerungen sind aus',
+    message: 'Erlaube Mitteilungen, damit wir dich vor Terminen und Fristen erinnern.',
+    action: 'Mitteilungen erlauben',
+  },
+  channels: {
+    reminders: 'Erinnerungen',
+    zoneAlerts: 'Projektgebiete',
+  },
+  reminders: {
+    event: '{{weekday}} um {{time}} Uhr · {{place}}',
+    challenge: 'Diese Challenge endet am {{weekday}} um {{time}} Uhr. Du kannst es noch schaffen.',
+    questionnaire:
+      'Dieser Fragebogen schließt am {{weekday}} um {{time}} Uhr. Noch kannst du antworten.',
+  },
+  zoneAlert: {
+    title: 'Du bist im Gebiet von {{project}}',
+    body: 'Fällt dir etwas auf? Trag es auf der Karte ein.',
+  },
+};

@@ -1,1 +1,82 @@
-export const events = {};
+export const events = {
+  title: 'Events',
+  badge: 'Event',
+  ownTitle: 'Your events',
+  filters: {
+    label: 'Show events',
+    upcoming: 'Upcoming',
+    own: 'My plans',
+    past: 'Past',
+  },
+  empty: {
+    upcoming: {
+      title: 'Nothing planned yet',
+      message: 'Events from your projects and close to you will appear here.',
+    },
+    own: {
+      title: 'No plans yet',
+      message: 'Answer Going or Maybe to an event and you’ll find it here.',
+    },
+    past: {
+      title: 'Nothing to look back on',
+      message: 'Events move here once they’re over.',
+    },
+    findProject: 'Find a project',
+    showUpcoming: 'See what’s coming up',
+  },
+  goingCount_one: '{{count}}\u00A0going',
+  goingCount_other: '{{count}}\u00A0going',
+  maybeCount: '{{value}}\u00A0maybe',
+  status: {
+    going: 'You’re going',
+    maybe: 'You might go',
+    ongoing: 'Happening now',
+    cancelled: 'Cancelled',
+  },
+  rsvp: {
+    question: 'Are you coming?',
+    going: 'Going',
+    maybe: 'Maybe',
+    no: 'Not going',
+  },
+  notices: {
+    cancelled: 'This event was cancelled',
+    ended: 'This event is over',
+  },
+  distance: '{{distance}} from you',
+  organisedBy: 'Organised by this project',
+  addToCalendar: 'Add to calendar',
+  attendees: {
+    title: 'Who’s coming',
+    closedTitle: 'Who signed up',
+    going: 'Going',
+    maybe: 'Maybe',
+    emptyTitle: 'No one yet',
+    emptyMessage: 'Neighbours who answer Going or Maybe are listed here by name.',
+  },
+  cancel: {
+    action: 'Cancel event',
+    title: 'Cancel this event?',
+    message: 'The project’s members and everyone who signed up will see it in Updates.',
+    keep: 'Keep event',
+  },
+  reinstate: 'Let it go ahead after all',
+  form: {
+    createTitle: 'New event',
+    editTitle: 'Edit event',
+    title: 'Title',
+    titlePlaceholder: 'Street breakfast, evening walk…',
+    description: 'Description',
+    descriptionPlaceholder: 'What’s the plan, and what should people bring?',
+    placeName: 'Meeting point',
+    placeNamePlaceholder: 'A square, a building or an address',
+    pinRequired: 'Place the pin where the event is',
+    changeNotice: 'Members will see in Updates that this has changed.',
+    publish: 'Publish',
+  },
+  period: {
+    start: 'Starts',
+    end: 'Ends',
+    orderError: 'Choose an end after the start',
+  },
+};

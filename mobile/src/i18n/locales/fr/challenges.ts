@@ -1,1 +1,76 @@
-export const challenges = {};
+export const challenges = {
+  title: 'Défis',
+  detailTitle: 'Défi',
+  ownTitle: 'Vos défis',
+  empty: {
+    title: 'Pas encore de défi',
+    message:
+      'Les projets fixent de petits objectifs à atteindre ensemble, comme cartographier cinq lieux préférés.',
+  },
+  goal: {
+    contributions_one: '{{count}}\u00A0contribution',
+    contributions_other: '{{count}}\u00A0contributions',
+    places_one: '{{count}}\u00A0lieu',
+    places_other: '{{count}}\u00A0lieux',
+    trace_km_one: '{{count}}\u00A0km parcouru',
+    trace_km_other: '{{count}}\u00A0km parcourus',
+  },
+  goalLabel: 'Objectif',
+  metrics: {
+    contributions: 'Contributions',
+    places: 'Lieux',
+    trace_km: 'Kilomètres',
+  },
+  rules: {
+    contributions: 'Chaque idée, lieu, signalement et bâtiment ajouté à ce projet compte.',
+    places: 'Chaque lieu ajouté à ce projet compte.',
+    trace_km: 'Chaque trajet enregistré à pied ou à vélo compte, hors zones privées.',
+  },
+  nextStep: {
+    contributions: 'Ajouter une contribution',
+    places: 'Ajouter un lieu',
+    trace_km: 'Partir à pied ou à vélo',
+  },
+  progress: 'Votre progression',
+  timing: {
+    startsOn: 'dès le {{date}}',
+    lastDay: 'dernier jour',
+    daysLeft_one: 'encore {{count}}\u00A0jour',
+    daysLeft_other: 'encore {{count}}\u00A0jours',
+    ended: 'terminé',
+  },
+  completed: {
+    badge: 'Réussi',
+    title: 'Défi relevé\u00A0!',
+    message: 'Merci de faire avancer votre quartier.',
+  },
+  endedNotice: 'Ce défi est terminé',
+  group: {
+    title: 'Ensemble',
+    participants_one: 'voisin',
+    participants_other: 'voisins',
+    contributions_one: 'contribution',
+    contributions_other: 'contributions',
+    places_one: 'lieu',
+    places_other: 'lieux',
+    trace_km_one: 'km',
+    trace_km_other: 'km',
+    completed_one: 'a réussi',
+    completed_other: 'ont réussi',
+  },
+  join: 'Relever le défi',
+  leave: 'Quitter le défi',
+  delete: {
+    action: 'Supprimer le défi',
+    title: 'Supprimer ce défi\u00A0?',
+    message: 'Il disparaîtra pour tout le monde. Les contributions et les tracés sont conservés.',
+  },
+  form: {
+    createTitle: 'Nouveau défi',
+    editTitle: 'Modifier le défi',
+    titlePlaceholder: 'Cartographiez 5 lieux préférés',
+    metric: 'Ce qui compte',
+    target: 'Objectif par personne',
+    targetError: 'Saisissez un nombre entier de 1 à {{limit}}',
+  },
+};

@@ -1,1 +1,77 @@
-export const challenges = {};
+export const challenges = {
+  title: 'Uitdagingen',
+  detailTitle: 'Uitdaging',
+  ownTitle: 'Jouw uitdagingen',
+  empty: {
+    title: 'Nog geen uitdagingen',
+    message:
+      'Projecten stellen kleine doelen om samen te halen, zoals vijf favoriete plekken op de kaart zetten.',
+  },
+  goal: {
+    contributions_one: '{{count}}\u00A0bijdrage',
+    contributions_other: '{{count}}\u00A0bijdragen',
+    places_one: '{{count}}\u00A0plek',
+    places_other: '{{count}}\u00A0plekken',
+    trace_km_one: '{{count}}\u00A0km afgelegd',
+    trace_km_other: '{{count}}\u00A0km afgelegd',
+  },
+  goalLabel: 'Doel',
+  metrics: {
+    contributions: 'Bijdragen',
+    places: 'Plekken',
+    trace_km: 'Kilometers',
+  },
+  rules: {
+    contributions: 'Elk idee, elke plek, melding en elk gebouw in dit project telt mee.',
+    places: 'Elke plek die aan dit project wordt toegevoegd, telt mee.',
+    trace_km: 'Elke opgenomen wandeling of fietstocht telt mee, behalve binnen privacyzones.',
+  },
+  nextStep: {
+    contributions: 'Voeg een bijdrage toe',
+    places: 'Voeg een plek toe',
+    trace_km: 'Ga wandelen of fietsen',
+  },
+  progress: 'Jouw voortgang',
+  timing: {
+    startsOn: 'begint op {{date}}',
+    lastDay: 'laatste dag',
+    daysLeft_one: 'nog {{count}}\u00A0dag',
+    daysLeft_other: 'nog {{count}}\u00A0dagen',
+    ended: 'afgelopen',
+  },
+  completed: {
+    badge: 'Gehaald',
+    title: 'Het is je gelukt!',
+    message: 'Bedankt dat je je buurt vooruit helpt.',
+  },
+  endedNotice: 'Deze uitdaging is afgelopen',
+  group: {
+    title: 'Samen',
+    participants_one: 'deelnemer',
+    participants_other: 'deelnemers',
+    contributions_one: 'bijdrage',
+    contributions_other: 'bijdragen',
+    places_one: 'plek',
+    places_other: 'plekken',
+    trace_km_one: 'km',
+    trace_km_other: 'km',
+    completed_one: 'haalde het',
+    completed_other: 'haalden het',
+  },
+  join: 'Doe mee',
+  leave: 'Stop met de uitdaging',
+  delete: {
+    action: 'Uitdaging verwijderen',
+    title: 'Deze uitdaging verwijderen?',
+    message:
+      'De uitdaging verdwijnt voor iedereen. Wat mensen ervoor toevoegden of opnamen, blijft.',
+  },
+  form: {
+    createTitle: 'Nieuwe uitdaging',
+    editTitle: 'Uitdaging bewerken',
+    titlePlaceholder: 'Zet 5 favoriete plekken op de kaart',
+    metric: 'Wat telt mee',
+    target: 'Doel per persoon',
+    targetError: 'Vul een heel getal in van 1 tot en met {{limit}}',
+  },
+};

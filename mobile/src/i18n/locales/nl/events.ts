@@ -1,1 +1,82 @@
-export const events = {};
+export const events = {
+  title: 'Evenementen',
+  badge: 'Evenement',
+  ownTitle: 'Jouw evenementen',
+  filters: {
+    label: 'Evenementen tonen',
+    upcoming: 'Binnenkort',
+    own: 'Mijn agenda',
+    past: 'Voorbij',
+  },
+  empty: {
+    upcoming: {
+      title: 'Nog niets gepland',
+      message: 'Evenementen van je projecten en bij jou in de buurt verschijnen hier.',
+    },
+    own: {
+      title: 'Nog geen plannen',
+      message: 'Antwoord ‘Ik kom’ of ‘Misschien’ bij een evenement, dan vind je het hier.',
+    },
+    past: {
+      title: 'Nog niets om op terug te kijken',
+      message: 'Evenementen komen hier te staan als ze voorbij zijn.',
+    },
+    findProject: 'Zoek een project',
+    showUpcoming: 'Bekijk wat eraan komt',
+  },
+  goingCount_one: '{{count}}\u00A0komt',
+  goingCount_other: '{{count}}\u00A0komen',
+  maybeCount: '{{value}}\u00A0misschien',
+  status: {
+    going: 'Je komt',
+    maybe: 'Je komt misschien',
+    ongoing: 'Nu bezig',
+    cancelled: 'Afgelast',
+  },
+  rsvp: {
+    question: 'Kom je ook?',
+    going: 'Ik kom',
+    maybe: 'Misschien',
+    no: 'Ik kom niet',
+  },
+  notices: {
+    cancelled: 'Dit evenement is afgelast',
+    ended: 'Dit evenement is voorbij',
+  },
+  distance: '{{distance}} bij je vandaan',
+  organisedBy: 'Georganiseerd door dit project',
+  addToCalendar: 'Zet in je agenda',
+  attendees: {
+    title: 'Wie komen er',
+    closedTitle: 'Wie zich had aangemeld',
+    going: 'Komt',
+    maybe: 'Misschien',
+    emptyTitle: 'Nog niemand',
+    emptyMessage: 'Buren die komen of misschien komen, staan hier met hun naam.',
+  },
+  cancel: {
+    action: 'Evenement afgelasten',
+    title: 'Dit evenement afgelasten?',
+    message: 'De leden van het project en iedereen die zich heeft aangemeld, zien het bij Updates.',
+    keep: 'Door laten gaan',
+  },
+  reinstate: 'Toch door laten gaan',
+  form: {
+    createTitle: 'Nieuw evenement',
+    editTitle: 'Evenement bewerken',
+    title: 'Titel',
+    titlePlaceholder: 'Straatontbijt, avondwandeling…',
+    description: 'Beschrijving',
+    descriptionPlaceholder: 'Wat is het plan en wat nemen mensen mee?',
+    placeName: 'Verzamelplek',
+    placeNamePlaceholder: 'Een plein, gebouw of adres',
+    pinRequired: 'Zet de pin op de plek van het evenement',
+    changeNotice: 'Leden zien bij Updates dat dit is gewijzigd.',
+    publish: 'Publiceren',
+  },
+  period: {
+    start: 'Begint',
+    end: 'Eindigt',
+    orderError: 'Kies een einde na het begin',
+  },
+};
