@@ -18,6 +18,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 #app {
   display: flex;
   height: 100%;
