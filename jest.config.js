@@ -56,7 +56,9 @@ module.exports = {
     {
       ...reactNativePreset,
       displayName: 'app',
-      testMatch: ['<rootDir>/{mobile/src,test/screens,test/acceptance}/**/*.test.{ts,tsx}'],
+      testMatch: [
+        '<rootDir>/{mobile/src,test/screens,test/offline,test/acceptance}/**/*.test.{ts,tsx}',
+      ],
       resolver: 'react-native-worklets/jest/resolver',
       transform: {
         ...reactNativePreset.transform,
