@@ -62,3 +62,6 @@ CREATE TABLE bans (
   PRIMARY KEY (project_id, user_id)
 );
 CREATE INDEX ON bans (user_id);
+
+-- The order of "People nearby".
+CREATE INDEX ON users (normalize_search_text(display_name), id) WHERE is_discoverable;

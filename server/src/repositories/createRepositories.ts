@@ -2,6 +2,7 @@ import type PgBoss from 'pg-boss';
 
 import type { Database } from '../database/database';
 import { createAddressRepository } from './addresses';
+import { createBanRepository } from './bans';
 import { createBlockRepository } from './blocks';
 import { createChallengeRepository } from './challenges';
 import { createCommentRepository } from './comments';
@@ -39,6 +40,7 @@ import { createUserRepository } from './users';
 export function createRepositories(database: Database, jobQueue: PgBoss) {
   return {
     addresses: createAddressRepository(database),
+    bans: createBanRepository(database),
     blocks: createBlockRepository(database),
     challenges: createChallengeRepository(database),
     comments: createCommentRepository(database),

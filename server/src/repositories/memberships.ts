@@ -1,6 +1,12 @@
+import type { Member, MemberListQuery } from '@nabura/domain/members';
 import type { MembershipRole } from '@nabura/domain/projects';
 
 import type { Database } from '../database/database';
+import { PAGE_QUERY_LIMIT } from '../pagination';
+import type { TimeCursor } from '../pagination';
+import { AFTER_NEWEST } from './cursorBounds';
+import { matchOptionalValue } from './optionalFilter';
+import { PERSON_COLUMNS } from './people';
 
 interface Membership {
   projectId: string;
@@ -9,8 +15,26 @@ interface Membership {
   joinedAt: string;
 }
 
+const MEMBER_COLUMNS = `${PERSON_COLUMNS}, role, joined_at AS "joinedAt"`;
+
 export function createMembershipRepository(database: Database) {
   return {
+    /** Lists the members who joined most recently first. `q` matches any part of a name. */
+    list(projectId: string, { q, role }: MemberListQuery, cursor: TimeCursor | null): Promise<Member[]> {
+      const { time, id } = cursor ?? AFTER_NEWEST;
+      return database.queryRows(
+        `SELECT ${MEMBER_COLUMNS}
+         FROM memberships JOIN people ON people.id = memberships.user_id
+         WHERE project_id = $1 AND (joined_at, user_id) < ($2, $3)
+           AND ${matchOptionalValue('role', '$4', role)}
+           AND ($5::text IS NULL
+             OR strpos(normalize_search_text(display_name), normalize_search_text($5)) > 0)
+         ORDER BY joined_at DESC, user_id DESC
+         LIMIT ${PAGE_QUERY_LIMIT}`,
+        [projectId, time, id, role, q],
+      );
+    },
+
     async countOrganisers(projectId: string): Promise<number> {
       const row = await database.queryRow<{ count: number }>(
         `SELECT count(*) FROM memberships WHERE project_id = $1 AND role = 'organiser'`,
@@ -28,9 +52,12 @@ export function createMembershipRepository(database: Database) {
       );
     },
 
-    async updateRole(projectId: string, userId: string, role: MembershipRole): Promise<void> {
-      await database.execute(
-        'UPDATE memberships SET role = $3 WHERE project_id = $1 AND user_id = $2',
+    /** Returns null when the user is not a member. */
+    updateRole(projectId: string, userId: string, role: MembershipRole): Promise<Member | null> {
+      return database.queryRow(
+        `UPDATE memberships SET role = $3 FROM people
+         WHERE project_id = $1 AND user_id = $2 AND people.id = user_id
+         RETURNING ${MEMBER_COLUMNS}`,
         [projectId, userId, role],
       );
     },

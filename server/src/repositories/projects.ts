@@ -8,6 +8,8 @@ import type { TimeCursor } from '../pagination';
 import { CONTRIBUTION_COUNT_COLUMNS } from './contributionCounts';
 import { selectProjectAccess } from './projectAccess';
 
+export type PublicProject = Pick<Project, 'id' | 'title' | 'description' | 'status'>;
+
 interface ProjectSearch {
   position: Position | null;
   searchText: string | undefined;
@@ -66,6 +68,14 @@ export function createProjectRepository(database: Database) {
         [userId, projectId],
       );
       return project ?? null;
+    },
+
+    /** Returns what a reader who is not signed in may see, which is nothing of a draft. */
+    findPublic(projectId: string): Promise<PublicProject | null> {
+      return database.queryRow(
+        `SELECT id, title, description, status FROM projects WHERE id = $1 AND status <> 'draft'`,
+        [projectId],
+      );
     },
 
     /**

@@ -9,7 +9,7 @@ import type { IRouter } from 'express';
 
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../input';
-import { joinProject, leaveProject } from '../services/memberships';
+import { renderProjectQrCode } from '../services/projectLinks';
 import {
   createProject,
   getProject,
@@ -46,14 +46,9 @@ export function registerProjectRoutes(router: IRouter, dependencies: Dependencie
     response.json(await updateProject(dependencies, request.userId, id, update));
   });
 
-  router.put('/projects/:id/membership', async (request, response) => {
+  router.get('/projects/:id/qr-code', async (request, response) => {
     const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await joinProject(dependencies, request.userId, id));
-  });
-
-  router.delete('/projects/:id/membership', async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    await leaveProject(dependencies, request.userId, id);
-    response.status(204).end();
+    const image = await renderProjectQrCode(dependencies, request.userId, id);
+    response.type('png').send(image);
   });
 }

@@ -1,4 +1,5 @@
 import { createAddressRepository } from './addresses';
+import { createBanRepository } from './bans';
 import { createBlockRepository } from './blocks';
 import { createChallengeRepository } from './challenges';
 import { createCommentRepository } from './comments';
@@ -36,6 +37,7 @@ import { createUserRepository } from './users';
 export function createRepositories(tables) {
   return {
     addresses: createAddressRepository(tables),
+    bans: createBanRepository(tables),
     blocks: createBlockRepository(tables),
     challenges: createChallengeRepository(tables),
     comments: createCommentRepository(tables),

@@ -36,6 +36,9 @@ export function createProjectRepository(tables) {
     listAccess: async (ids, userId) => listProjects(userId).filter(row => ids.includes(row.id)),
     findById: async (id, userId) => listProjects(userId).find(matchFields({ id })) ?? null,
 
+    findPublic: async id =>
+      tables.projects.find(row => row.id === id && row.status !== 'draft') ?? null,
+
     async search(userId, { position, searchText, excludeJoined, cursor }) {
       const rows = listProjects(userId)
         .filter(row => row.status !== 'draft' && !(excludeJoined && row.role))
