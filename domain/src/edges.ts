@@ -38,3 +38,19 @@ export function measureEdgeDistanceM(position: Position, [start, end]: Edge): nu
   const fraction = Math.min(Math.max(projection, 0), 1);
   return Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY);
 }
+
+/** Returns 1 when `vertex` is left of the edge's line, -1 when it is right of it, and else 0. */
+function getOrientation(edge: Edge, vertex: Vertex): number {
+  const [start, end] = edge;
+  return Math.sign(
+    (end[0] - start[0]) * (vertex[1] - start[1]) - (end[1] - start[1]) * (vertex[0] - start[0]),
+  );
+}
+
+/** Edges that only touch, as neighbouring edges and the parts of a boundary do, do not cross. */
+export function doEdgesCross(first: Edge, second: Edge): boolean {
+  return (
+    getOrientation(first, second[0]) * getOrientation(first, second[1]) < 0 &&
+    getOrientation(second, first[0]) * getOrientation(second, first[1]) < 0
+  );
+}

@@ -1,13 +1,14 @@
+import { area } from '@turf/area';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { z } from 'zod';
 
 import { isRingClosed, listEdges, measureEdgeDistanceM } from './edges';
+import type { Vertex } from './edges';
 import { latitudeSchema, longitudeSchema, toCoordinates } from './geometry';
 import type { BoundingBox, Position } from './geometry';
 import { describeRule } from './validation';
-
-export const ZONE_MAX_VERTEX_COUNT = 20_000;
+import { findZoneViolation, ZONE_RULE_DESCRIPTIONS } from './zoneRules';
 
 /** An altitude is accepted and dropped. */
 const vertexSchema = z
@@ -30,10 +31,20 @@ const zoneGeometrySchema = z.discriminatedUnion('type', [
 ]);
 export type Zone = z.infer<typeof zoneGeometrySchema>;
 
-export const zoneSchema = zoneGeometrySchema.refine(
-  zone => listZonePolygons(zone).flat(2).length <= ZONE_MAX_VERTEX_COUNT,
-  describeRule('tooManyVertices', `must have at most ${ZONE_MAX_VERTEX_COUNT} vertices`),
-);
+export const zoneSchema = zoneGeometrySchema.superRefine((zone, context) => {
+  const rule = context.issues.length === 0 && findZoneViolation(listZonePolygons(zone))?.rule;
+  if (rule) {
+    context.addIssue({ code: 'custom', ...describeRule(rule, ZONE_RULE_DESCRIPTIONS[rule]) });
+  }
+});
+
+/** Returns a Polygon for one polygon, and a MultiPolygon otherwise. */
+export function createZone(polygons: Vertex[][][]): Zone {
+  const [polygon] = polygons;
+  return polygon && polygons.length === 1
+    ? { type: 'Polygon', coordinates: polygon }
+    : { type: 'MultiPolygon', coordinates: polygons };
+}
 
 /** Returns each polygon as its outer ring followed by its holes. */
 export function listZonePolygons(zone: Zone) {
@@ -61,4 +72,8 @@ export function measureZoneDistanceM(position: Position, zone: Zone): number {
   return listZoneRings(zone)
     .flatMap(listEdges)
     .reduce((minimum, edge) => Math.min(minimum, measureEdgeDistanceM(position, edge)), Infinity);
+}
+
+export function measureZoneAreaM2(zone: Zone): number {
+  return area(zone);
 }

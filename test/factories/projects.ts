@@ -55,3 +55,16 @@ export async function createProjectWithMember(server, { status = 'active', ...ov
   );
   return { project, organiser, member };
 }
+
+export function banPerson(organiser, project, account) {
+  return readBody(organiser.client.put(`/projects/${project.id}/bans/${account.user.id}`));
+}
+
+/** Returns a nearly circular zone whose closed ring has `vertexCount` vertices. */
+export function buildRoundZone(vertexCount, { lat, lng } = PROJECT_CENTER) {
+  const corners = Array.from({ length: vertexCount - 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / (vertexCount - 1);
+    return [lng + 0.016 * Math.cos(angle), lat + 0.01 * Math.sin(angle)];
+  });
+  return { type: 'Polygon', coordinates: [[...corners, corners[0]]] };
+}

@@ -43,7 +43,8 @@ export const PROJECT_TEXT_BY_LANGUAGE: Record<Language, typeof ENGLISH_TEXT> = {
     invalidTitle: 'Einladung nicht mehr gültig',
     invalid: 'Bitte um eine neue Einladung oder suche das Projekt in der Nabura-App nach Namen.',
     unavailableTitle: 'Projekt nicht verfügbar',
-    unavailable: 'Vielleicht ist es noch nicht veröffentlicht. Prüfe den Link oder versuche es später.',
+    unavailable:
+      'Vielleicht ist es noch nicht veröffentlicht. Prüfe den Link oder versuche es später.',
   },
   fr: {
     invited: 'Vous avez reçu une invitation à rejoindre ce projet de quartier.',

@@ -27,7 +27,10 @@ export function createInviteRepository(database: Database) {
     },
 
     /** Newest first. */
-    listValid({ projectId, createdBy, cursor }: InviteFilter, now: string): Promise<StoredInvite[]> {
+    listValid(
+      { projectId, createdBy, cursor }: InviteFilter,
+      now: string,
+    ): Promise<StoredInvite[]> {
       return database.queryRows(
         `${VALID_INVITES}
            AND project_id = $2 AND ${matchOptionalValue('created_by', '$3', createdBy)}

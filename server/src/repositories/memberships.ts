@@ -20,7 +20,11 @@ const MEMBER_COLUMNS = `${PERSON_COLUMNS}, role, joined_at AS "joinedAt"`;
 export function createMembershipRepository(database: Database) {
   return {
     /** Lists the members who joined most recently first. `q` matches any part of a name. */
-    list(projectId: string, { q, role }: MemberListQuery, cursor: TimeCursor | null): Promise<Member[]> {
+    list(
+      projectId: string,
+      { q, role }: MemberListQuery,
+      cursor: TimeCursor | null,
+    ): Promise<Member[]> {
       const { time, id } = cursor ?? AFTER_NEWEST;
       return database.queryRows(
         `SELECT ${MEMBER_COLUMNS}

@@ -30,7 +30,7 @@ export function createPeopleRepository(tables) {
         .filter(row => !hasBlocked(tables, userId, row.id) && !hasBlocked(tables, row.id, userId))
         .map(row => findPerson(tables, row.id))
         .filter(person => person?.displayName);
-      return selectPage(people, getSortKey, cursor && getSortKey(cursor));
+      return selectPage(people, getSortKey, cursor && getSortKey(cursor), 'ascending');
     },
   };
 }
