@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { pageQuerySchema } from './pagination';
 import { canModerateProject } from './permissions';
 import { idParamsSchema, idSchema, searchTextSchema, timestampSchema } from './primitives';
-import { membershipRoleSchema } from './projects';
-import type { ProjectAccess } from './projects';
+import { MEMBERSHIP_ROLES, membershipRoleSchema } from './projects';
+import type { MembershipRole, Project, ProjectAccess } from './projects';
 import { personSchema } from './users';
 
 export const memberSchema = personSchema.extend({
@@ -30,4 +30,9 @@ export type BannedPerson = z.infer<typeof bannedPersonSchema>;
 /** A ban is moderation, so a closed project accepts it. */
 export function canBanPerson(personId: string, access: ProjectAccess, userId: string): boolean {
   return canModerateProject(access) && personId !== userId;
+}
+
+/** The surveyor role has an effect in a professional project only. */
+export function listAssignableRoles(project: Pick<Project, 'isProfessional'>): MembershipRole[] {
+  return MEMBERSHIP_ROLES.filter(role => role !== 'surveyor' || project.isProfessional);
 }

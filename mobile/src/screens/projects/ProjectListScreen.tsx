@@ -11,11 +11,13 @@ import { SearchBox } from '../../components/forms/SearchBox';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { NearbyPeopleSection } from '../../components/people/NearbyPeopleSection';
 import { CreateProjectButton } from '../../components/projects/CreateProjectButton';
 import { JoinedProjectSection } from '../../components/projects/JoinedProjectSection';
 import { LocationPrompt } from '../../components/projects/LocationPrompt';
 import { ProjectCard } from '../../components/projects/ProjectCard';
 import { EmptyView } from '../../components/states/EmptyView';
+import { NextPageStatus } from '../../components/states/NextPageStatus';
 import { useTagRefreshControl } from '../../hooks/projects/useTagRefreshControl';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useLocationState } from '../../hooks/useLocation';
@@ -78,6 +80,13 @@ export function ProjectListScreen() {
     </>
   );
 
+  const footer = (
+    <View style={styles.footer}>
+      <NextPageStatus query={query} />
+      {!searchText && <NearbyPeopleSection />}
+    </View>
+  );
+
   return (
     <Screen>
       <TabHeader title={t('common:tabs.Projects')}>
@@ -93,6 +102,7 @@ export function ProjectListScreen() {
         renderItem={({ item }) => <ProjectCard project={item} />}
         refreshControl={refreshControl}
         ListHeaderComponent={searchText ? null : header}
+        ListFooterComponent={footer}
         emptyView={renderEmptyView()}
       />
     </Screen>
@@ -101,4 +111,5 @@ export function ProjectListScreen() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: { marginTop: spacing.md },
 });

@@ -3,4 +3,20 @@ export const people = {
     label: 'Nachbarn dürfen mich finden',
     description: 'Leute nahe deinen Projekten sehen Name und Bild, nie deinen Standort.',
   },
+  nearby: {
+    title: 'Leute in der Nähe',
+    emptyTitle: 'Noch niemand zu sehen',
+    emptyMessage:
+      'Mitglieder von Projekten in der Nähe erscheinen hier, wenn sie gefunden werden möchten.',
+    locationTitle: 'Lerne deine Nachbarn kennen',
+    locationMessage:
+      'Mit deinem ungefähren Standort finden wir Mitglieder von Projekten in der Nähe.',
+  },
+  profile: {
+    contributions: 'Beiträge',
+    emptyTitle: 'Noch nichts geteilt',
+    emptyMessage: 'Ideen, Orte und Meldungen von {{name}} erscheinen hier.',
+    blockedTitle: 'Du hast {{name}} blockiert',
+    blockedMessage: 'Beiträge und Kommentare dieser Person siehst du nicht.',
+  },
 };

@@ -83,11 +83,125 @@ export const projects = {
   tools: {
     title: 'Projekt verwalten',
     summary: 'Überblick, Leute, Aktivitäten und Exporte',
+    overview: 'Überblick',
+    overviewSummary: 'Wie es bei {{project}} läuft und was ansteht',
+    activities: 'Aktivitäten',
+    createQuestionnaire: 'Fragebogen erstellen',
+    createChallenge: 'Challenge erstellen',
+    createEvent: 'Veranstaltung erstellen',
+    people: 'Leute',
+    settings: 'Projekt',
+    status: 'Status',
+    exports: 'Exporte',
+    exportContributions: 'Beiträge exportieren',
   },
   form: {
     create: 'Projekt erstellen',
+    newTitle: 'Neues Projekt',
+    editTitle: 'Projekt bearbeiten',
+    title: 'Projektname',
+    titlePlaceholder: 'Eine grünere Hauptstraße',
+    description: 'Beschreibung',
+    descriptionPlaceholder: 'Worum geht es, und was passiert mit den Beiträgen?',
+    professional: 'Professionelles Projekt',
+    professionalHint: 'Mit Erhebungsteam und Erhebungen vor Ort.',
+    zoneRequired: 'Zeichne oder importiere das Projektgebiet',
+    draftNote:
+      'Dein Projekt startet als Entwurf. Andere sehen es erst, wenn du es veröffentlichst.',
+    saved: 'Änderungen gespeichert',
   },
   zone: {
     title: 'Projektgebiet',
+    edit: 'Gebiet bearbeiten',
+    draw: 'Auf der Karte zeichnen',
+    orImport: 'Oder eine GeoJSON-Datei importieren',
+    hectares: '{{value}}\u00A0ha',
+    squareKilometers: '{{value}}\u00A0km²',
+    undo: 'Rückgängig',
+    clear: 'Neu anfangen',
+    deleteCorner: 'Ecke löschen',
+    hints: {
+      start:
+        'Tippe auf die Karte, um die Ecken der Reihe nach zu setzen. Du brauchst mindestens drei.',
+      adjust:
+        'Tippe auf die Karte für eine neue Ecke. Ziehe eine Ecke oder tippe sie an, um sie zu ändern.',
+      selected: 'Tippe auf die Karte, um diese Ecke dorthin zu verschieben.',
+      zoomIn: 'Zoome hinein, um einzelne Ecken zu verschieben oder zu löschen.',
+    },
+    violations: {
+      selfIntersection:
+        'Der Umriss kreuzt sich. Verschiebe oder lösche eine Ecke der markierten Linien.',
+      tooManyVertices:
+        'Dieser Umriss hat mehr als {{vertexLimit}} Ecken. Importiere eine vereinfachte Fassung.',
+      tooComplex: 'Dieser Umriss ist zu verwinkelt. Importiere eine vereinfachte Fassung.',
+      tooLarge: 'Dieses Gebiet ist zu groß. Es darf höchstens {{extentLimit}}\u00A0km breit sein.',
+      tooSmall: 'Dieses Gebiet ist zu klein. Es braucht mindestens {{areaLimit}}\u00A0m².',
+    },
+  },
+  searchByName: 'Nach Namen suchen',
+  tryPartOfName: 'Prüfe die Schreibweise oder versuche einen Teil des Namens.',
+  notAllowed: {
+    title: 'Für dich nicht verfügbar',
+    message: 'Deine Rolle oder der Status des Projekts erlaubt das nicht.',
+  },
+  roleDescriptions: {
+    member: 'Schreibt Beiträge, beantwortet Fragebögen und lädt andere ein.',
+    surveyor: 'Führt zusätzlich Erhebungen vor Ort durch.',
+    organiser: 'Verwaltet das ganze Projekt samt Mitgliedern.',
+  },
+  import: {
+    action: 'Importieren',
+    chooseArea: 'Diese Datei enthält {{total}} Gebiete. Welches ist deins?',
+    unnamedArea: 'Gebiet {{number}}',
+    noMatch: 'Kein Gebiet mit diesem Namen',
+    failedTitle: 'Diese Datei passt nicht',
+    chooseAnother: 'Andere Datei wählen',
+    errors: {
+      notGeoJson:
+        '{{file}} ist kein GeoJSON oder unvollständig. Exportiere die Grenze als GeoJSON (UTF-8) und versuche es erneut.',
+      notWgs84:
+        '{{file}} nutzt ein anderes Koordinatensystem. Exportiere die Datei als WGS\u00A084 (EPSG:4326) und versuche es erneut.',
+      noAreas:
+        '{{file}} enthält keinen geschlossenen Umriss. Exportiere eine Ebene mit Flächen statt Punkten oder Linien.',
+      fileTooLarge:
+        '{{file}} ist größer als {{limit}}\u00A0MB. Exportiere nur das Gebiet, das du brauchst.',
+    },
+  },
+  members: {
+    title: 'Mitglieder',
+    groups: {
+      all: 'Alle',
+      surveyor: 'Erhebungsteam',
+      organiser: 'Projektleitung',
+      banned: 'Ausgeschlossen',
+    },
+    joinedOn: 'Seit {{date}}',
+    emptyTitle: 'Niemand gefunden',
+    emptyRoleMessage: 'Tippe unter Alle auf ein Mitglied, um diese Rolle zu vergeben.',
+    viewProfile: 'Profil ansehen',
+    changeRole: 'Rolle ändern',
+    roleChanged: '{{name}} hat jetzt die Rolle {{role}}',
+    stepDown: 'Leitung abgeben',
+    stepDownTitle: 'Die Projektleitung abgeben?',
+    stepDownMessage:
+      'Du kannst das Projekt dann nicht mehr verwalten. Nur die übrige Projektleitung kann das zurücknehmen.',
+    remove: 'Aus dem Projekt entfernen',
+    removeTitle: '{{name}} entfernen?',
+    removeMessage: 'Die Beiträge bleiben, und die Person kann wieder mitmachen.',
+    removed: '{{name}} wurde entfernt',
+    ban: 'Vom Projekt ausschließen',
+    banTitle: '{{name}} ausschließen?',
+    banMessage:
+      'Die Person kann hier nichts mehr beitragen, kommentieren oder liken, bis du das aufhebst. Bisherige Beiträge bleiben.',
+    banned: '{{name}} ist ausgeschlossen',
+  },
+  bans: {
+    bannedOn: 'Ausgeschlossen am {{date}}',
+    lift: 'Ausschluss aufheben',
+    liftTitle: '{{name}} wieder zulassen?',
+    liftMessage: 'Die Person kann dann wieder beim Projekt mitmachen.',
+    lifted: '{{name}} kann wieder mitmachen',
+    emptyTitle: 'Niemand ist ausgeschlossen',
+    emptyMessage: 'Falls du jemanden ausschließt, kannst du das hier aufheben.',
   },
 };

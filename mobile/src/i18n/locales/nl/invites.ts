@@ -1,8 +1,51 @@
 export const invites = {
   entry: {
     title: 'Uitnodiging gebruiken',
+    message: 'Een uitnodiging van een buur of in een brief? Scan de QR-code of typ de code.',
+    scan: 'QR-code scannen',
+    code: 'Uitnodigingscode',
+    codePlaceholder: 'ABCD 2345',
+    codeInvalid: 'Een uitnodigingscode heeft {{length}} letters en cijfers',
   },
   projectLink: {
     title: 'Project delen',
+    question: 'Brief of poster drukken?',
+    summary: 'Een link en QR-code die nooit verlopen',
+    explanation:
+      'Deze link verloopt nooit en is dus geschikt voor brieven en posters. Hij opent het project, waar mensen kunnen meedoen.',
+    saveQrCode: 'QR-code opslaan',
+    share: 'Link delen',
+  },
+  title: 'Buren uitnodigen',
+  explanation: 'Iedereen kan tot {{date}} meedoen met deze QR-code, link of code.',
+  qrCode: 'QR-code',
+  draftNote: 'Deze link werkt zodra je het project publiceert.',
+  share: 'Uitnodiging delen',
+  shareMessage: 'Doe mee met ‘{{project}}’ op Nabura met de code {{code}} of deze link: {{url}}',
+  revoke: {
+    replace: 'Intrekken en nieuwe code maken',
+    title: 'Deze uitnodiging intrekken?',
+    message: 'De link en de code werken dan niet meer. Wie al meedoet, blijft deelnemer.',
+    confirm: 'Intrekken',
+    done: '{{code}} werkt niet meer',
+  },
+  list: {
+    title: 'Actieve uitnodigingen',
+    until: 'tot {{date}}',
+    revoke: '{{code}} intrekken',
+    emptyTitle: 'Geen actieve uitnodigingen',
+    emptyMessage: 'Een uitnodiging staat hier tot ze verloopt of wordt ingetrokken.',
+  },
+  scanner: {
+    instruction: 'Richt de camera op de QR-code',
+    otherCode: 'Die QR-code is geen Nabura-uitnodiging',
+    denied: 'De camera is niet toegestaan, maar je kunt de code typen.',
+    unavailable: 'De camera is niet beschikbaar, maar je kunt de code typen.',
+  },
+  invalid: {
+    message:
+      'Misschien is ze verlopen of verkeerd getypt. Vraag een nieuwe, of zoek het project zelf op.',
+    findProject: 'Zoek een project',
+    changeCode: 'Andere code gebruiken',
   },
 };

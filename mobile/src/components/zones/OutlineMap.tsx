@@ -1,0 +1,111 @@
+import type { BoundingBox } from '@nabura/domain/geometry';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useJoinedProjects } from '../../hooks/useJoinedProjects';
+import { useLocateDevice, usePosition } from '../../hooks/useLocation';
+import type { useMapCamera } from '../../hooks/useMapCamera';
+import { useCornerMarkers } from '../../hooks/zones/useCornerMarkers';
+import type { OutlineEditor } from '../../hooks/zones/useOutlineEditor';
+import type { MapCamera, MapInsets } from '../../platform/maps';
+import { useTheme } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/tokens';
+import { IconButton } from '../common/IconButton';
+import { BaseMap } from '../map/BaseMap';
+import { createZoneCamera, NEIGHBOURHOOD_ZOOM, OVERVIEW_CAMERA } from '../map/mapCameras';
+import { createOutlineSources } from './outlineSources';
+import { OutlineStatus } from './OutlineStatus';
+
+/** Keeps the corners clear of the buttons and the attribution. */
+export const OUTLINE_MAP_PADDING: MapInsets = {
+  top: spacing.xxl,
+  right: sizes.touchTarget + spacing.xxl,
+  bottom: sizes.touchTarget + spacing.lg,
+  left: spacing.xxl,
+};
+
+interface OutlineMapProps {
+  editor: OutlineEditor;
+  camera: ReturnType<typeof useMapCamera>;
+}
+
+export function OutlineMap({ editor, camera: { mapRef, moveCamera } }: OutlineMapProps) {
+  const { t } = useTranslation(['projects', 'common']);
+  const theme = useTheme();
+  const position = usePosition();
+  const joinedZone = useJoinedProjects()?.[0]?.zone;
+  const { locateDevice, isLocating } = useLocateDevice();
+  const [bounds, setBounds] = useState<BoundingBox | null>(null);
+  const markers = useCornerMarkers(editor, bounds);
+
+  const { outline, zone, violation } = editor;
+  const sources = useMemo(
+    () => createOutlineSources(outline, zone, violation, theme),
+    [outline, zone, violation, theme],
+  );
+
+  const [initialCamera] = useState((): MapCamera => {
+    if (zone) {
+      return createZoneCamera(zone, OUTLINE_MAP_PADDING);
+    }
+    if (position) {
+      return { center: position, zoom: NEIGHBOURHOOD_ZOOM };
+    }
+    return joinedZone ? createZoneCamera(joinedZone) : OVERVIEW_CAMERA;
+  });
+
+  const [centerOnDevice] = useAsyncAction(async () => {
+    const sample = await locateDevice();
+    if (sample) {
+      moveCamera({ center: sample, zoom: NEIGHBOURHOOD_ZOOM });
+    }
+  });
+
+  return (
+    <>
+      <View style={styles.map}>
+        <BaseMap
+          ref={mapRef}
+          accessibilityLabel={t('zone.title')}
+          isInteractive
+          initialCamera={initialCamera}
+          sources={sources}
+          markers={markers ?? []}
+          onPress={editor.placeCorner}
+          onViewportChange={viewport => setBounds(viewport.bounds)}
+        />
+        <View style={styles.buttons}>
+          <IconButton
+            variant="floating"
+            icon="locate-outline"
+            label={t('common:location.locate')}
+            isLoading={isLocating}
+            onPress={centerOnDevice}
+          />
+          <IconButton
+            variant="floating"
+            icon="arrow-undo-outline"
+            label={t('zone.undo')}
+            isDisabled={!editor.hasChanges}
+            onPress={editor.undoChange}
+          />
+          <IconButton
+            variant="floating"
+            icon="trash-outline"
+            label={t('zone.clear')}
+            isDisabled={outline.length === 0}
+            onPress={editor.clearOutline}
+          />
+        </View>
+      </View>
+      <OutlineStatus editor={editor} areCornersHidden={markers === null} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  buttons: { position: 'absolute', top: spacing.md, right: spacing.md, gap: spacing.sm },
+});

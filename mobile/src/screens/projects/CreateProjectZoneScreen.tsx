@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ZoneEditor } from '../../components/zones/ZoneEditor';
+import { useStoredProjectForm } from '../../hooks/projects/useStoredProjectForm';
+import type { ScreenProps } from '../../navigation/routeTypes';
+
+export function CreateProjectZoneScreen({ route }: ScreenProps<'CreateProjectZone'>) {
+  const { t } = useTranslation(['projects', 'common']);
+  const { zone, storeZone } = useStoredProjectForm(route.params?.unsentProjectId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('zone.title')} />
+      <ZoneEditor initialZone={zone} saveLabel={t('common:actions.done')} onSave={storeZone} />
+    </Screen>
+  );
+}
