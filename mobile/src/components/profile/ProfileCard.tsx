@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useJoinedProjects } from '../../hooks/useJoinedProjects';
+import { joinFacts } from '../../i18n/formatters';
+import { createStyleHook } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/IconButton';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { StreetDrawing } from '../drawings/StreetDrawing';
+
+const AVATAR_SIZE = 76;
+
+export function ProfileCard() {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { formatInstant } = useFormatters();
+  const user = useCurrentUser();
+  const projectCount = useJoinedProjects()?.length ?? 0;
+  const month = formatInstant(user.createdAt, { month: 'long', year: 'numeric' });
+
+  return (
+    <SurfaceCard isFlush>
+      <View style={styles.cover}>
+        <View style={styles.drawing}>
+          <StreetDrawing crop="wide" />
+        </View>
+      </View>
+      <View style={styles.editButton}>
+        <IconButton
+          variant="floating"
+          icon="create-outline"
+          label={t('edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </View>
+      <View style={styles.content}>
+        <View style={styles.avatar}>
+          <Avatar person={user} size={AVATAR_SIZE} />
+        </View>
+        <AppText variant="heading">{user.displayName}</AppText>
+        <AppText variant="secondary" color="textMuted">
+          {joinFacts(
+            t('memberSince', { month }),
+            projectCount > 0 && t('projectCount', { count: projectCount }),
+          )}
+        </AppText>
+      </View>
+    </SurfaceCard>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  // The drawing is taller than the cover, which therefore shows the sky and the gables.
+  cover: { width: '100%', aspectRatio: 3.2, overflow: 'hidden' },
+  drawing: { position: 'absolute', width: '100%', aspectRatio: 1.73 },
+  editButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  content: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  avatar: {
+    alignSelf: 'flex-start',
+    marginTop: -AVATAR_SIZE * 0.6,
+    marginLeft: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: AVATAR_SIZE,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,44 @@
+import type { DeletionRequest } from '@nabura/domain/personalData';
+import { useTranslation } from 'react-i18next';
+
+import { hasFailureCode } from '../../api/failures';
+import { useToast } from '../../components/common/ToastProvider';
+import { useSheets } from '../../components/sheets/SheetProvider';
+import { useSession } from '../../context/SessionContext';
+import { useRequestDeletionMutation } from '../../store/accountApi';
+import { useAsyncAction } from '../useAsyncAction';
+
+/** `confirmDeletion` asks once more, requests the deletion and erases the account on the device. */
+export function useDeleteAccount() {
+  const { t } = useTranslation('settings');
+  const { signOut } = useSession();
+  const { askConfirmation } = useSheets();
+  const { showToast } = useToast();
+  const [requestDeletion, { isLoading: isDeleting }] = useRequestDeletionMutation();
+
+  const [confirmDeletion] = useAsyncAction(async (request: DeletionRequest) => {
+    const isConfirmed = await askConfirmation({
+      title: t('deletion.confirmTitle'),
+      message: t('deletion.confirmMessage'),
+      confirmLabel: t('deletion.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+
+    try {
+      await requestDeletion(request).unwrap();
+    } catch (error) {
+      // `account_deleted` answers the retry of a request whose response was lost.
+      if (!hasFailureCode(error, 'account_deleted')) {
+        throw error;
+      }
+    }
+
+    await signOut({ shouldEraseData: true });
+    showToast(t('deletion.done'));
+  });
+
+  return { confirmDeletion, isDeleting };
+}
