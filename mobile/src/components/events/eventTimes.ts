@@ -15,3 +15,8 @@ export function formatEventTimes(
   const endDate = formatDate(endsAt, { weekday: 'short' });
   return `${formatTime(startsAt)} – ${endDate}, ${formatTime(endsAt)}`;
 }
+
+/** Dutch and French write weekdays and months in lower case, except at the start of a line. */
+export function capitalizeDate(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -14,7 +14,6 @@ export const challenges = {
     trace_km_one: '{{count}}\u00A0km aufgezeichnet',
     trace_km_other: '{{count}}\u00A0km aufgezeichnet',
   },
-  goalLabel: 'Ziel',
   metrics: {
     contributions: 'Beiträge',
     places: 'Orte',
@@ -72,4 +71,5 @@ export const challenges = {
     target: 'Ziel pro Person',
     targetError: 'Gib eine ganze Zahl von 1 bis {{limit}} ein',
   },
+  endTime: 'Endet um {{time}} Uhr',
 };

@@ -45,7 +45,7 @@ export const events = {
     ended: 'Diese Veranstaltung ist vorbei',
   },
   distance: '{{distance}} von dir entfernt',
-  organisedBy: 'Von diesem Projekt organisiert',
+  organisedBy: 'Projekt',
   addToCalendar: 'In den Kalender',
   attendees: {
     title: 'Wer kommt',

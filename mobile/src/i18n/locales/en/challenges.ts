@@ -14,7 +14,6 @@ export const challenges = {
     trace_km_one: '{{count}} km traced',
     trace_km_other: '{{count}} km traced',
   },
-  goalLabel: 'Goal',
   metrics: {
     contributions: 'Contributions',
     places: 'Places',
@@ -72,4 +71,5 @@ export const challenges = {
     target: 'Goal per person',
     targetError: 'Enter a whole number from 1 to {{limit}}',
   },
+  endTime: 'Ends at {{time}}',
 };

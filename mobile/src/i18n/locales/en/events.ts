@@ -44,7 +44,7 @@ export const events = {
     ended: 'This event is over',
   },
   distance: '{{distance}} from you',
-  organisedBy: 'Organised by this project',
+  organisedBy: 'Project',
   addToCalendar: 'Add to calendar',
   attendees: {
     title: 'Who’s coming',

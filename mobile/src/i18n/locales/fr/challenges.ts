@@ -15,7 +15,6 @@ export const challenges = {
     trace_km_one: '{{count}}\u00A0km parcouru',
     trace_km_other: '{{count}}\u00A0km parcourus',
   },
-  goalLabel: 'Objectif',
   metrics: {
     contributions: 'Contributions',
     places: 'Lieux',
@@ -73,4 +72,5 @@ export const challenges = {
     target: 'Objectif par personne',
     targetError: 'Saisissez un nombre entier de 1 à {{limit}}',
   },
+  endTime: 'Se termine à {{time}}',
 };

@@ -45,7 +45,7 @@ export const events = {
     ended: 'Cet événement est terminé',
   },
   distance: 'À {{distance}} de vous',
-  organisedBy: 'Organisé par ce projet',
+  organisedBy: 'Projet',
   addToCalendar: 'Ajouter au calendrier',
   attendees: {
     title: 'Qui vient',

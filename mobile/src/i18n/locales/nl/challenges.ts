@@ -15,7 +15,6 @@ export const challenges = {
     trace_km_one: '{{count}}\u00A0km afgelegd',
     trace_km_other: '{{count}}\u00A0km afgelegd',
   },
-  goalLabel: 'Doel',
   metrics: {
     contributions: 'Bijdragen',
     places: 'Plekken',
@@ -74,4 +73,5 @@ export const challenges = {
     target: 'Doel per persoon',
     targetError: 'Vul een heel getal in van 1 tot en met {{limit}}',
   },
+  endTime: 'Eindigt om {{time}}',
 };

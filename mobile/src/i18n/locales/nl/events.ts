@@ -44,7 +44,7 @@ export const events = {
     ended: 'Dit evenement is voorbij',
   },
   distance: '{{distance}} bij je vandaan',
-  organisedBy: 'Georganiseerd door dit project',
+  organisedBy: 'Project',
   addToCalendar: 'Zet in je agenda',
   attendees: {
     title: 'Wie komen er',

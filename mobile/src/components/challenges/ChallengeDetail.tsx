@@ -1,0 +1,92 @@
+import { applyParticipation, isChallengeCompleted } from '@nabura/domain/challenges';
+import type { Challenge } from '@nabura/domain/challenges';
+import { hasEnded } from '@nabura/domain/periods';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlatform } from '../../context/PlatformContext';
+import { useChallengeActions } from '../../hooks/challenges/useChallengeActions';
+import { useChallengeTexts } from '../../hooks/challenges/useChallengeTexts';
+import { useParticipation } from '../../hooks/challenges/useParticipation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { joinFacts } from '../../i18n/formatters';
+import { spacing } from '../../styles/tokens';
+import { OrganisingProjectRow } from '../activities/OrganisingProjectRow';
+import { ProjectAccessBanner } from '../activities/ProjectAccessBanner';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { IconButton } from '../common/IconButton';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScrollContent } from '../layout/ScrollContent';
+import { useSheets } from '../sheets/SheetProvider';
+import { ChallengeEmblem } from './ChallengeEmblem';
+import { ChallengeFooter } from './ChallengeFooter';
+import { ChallengeGroupSection } from './ChallengeGroupSection';
+import { ChallengeProgressCard } from './ChallengeProgressCard';
+
+interface ChallengeDetailProps {
+  challenge: Challenge;
+  onRefresh: () => unknown;
+}
+
+export function ChallengeDetail({ challenge: fetchedChallenge, onRefresh }: ChallengeDetailProps) {
+  const { t } = useTranslation(['challenges', 'common']);
+  const { clock } = usePlatform();
+  const { showMenu } = useSheets();
+  const { formatDate, formatTime } = useFormatters();
+  const { isParticipating } = useParticipation(fetchedChallenge);
+  const challenge = applyParticipation(fetchedChallenge, isParticipating);
+  const { goalText, timingText } = useChallengeTexts(challenge);
+  const actions = useChallengeActions(challenge);
+  const refreshControl = useRefreshControl(onRefresh);
+  const { startsAt, endsAt } = challenge;
+
+  return (
+    <>
+      <ScreenHeader title={t('detailTitle')}>
+        {actions.some(Boolean) && (
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label={t('common:actions.more')}
+            onPress={() => showMenu({ actions })}
+          />
+        )}
+      </ScreenHeader>
+
+      <ScrollContent refreshControl={refreshControl}>
+        <View style={styles.summary}>
+          <ChallengeEmblem isCompleted={isChallengeCompleted(challenge)} />
+          <AppText role="heading" variant="heading" align="center">
+            {challenge.title}
+          </AppText>
+          <AppText variant="bodyStrong" tone="challenge" align="center">
+            {joinFacts(goalText, timingText)}
+          </AppText>
+        </View>
+        {hasEnded(challenge, clock.getTimeMs()) ? (
+          <Banner tone="neutral" icon="time-outline" title={t('endedNotice')} />
+        ) : (
+          <ProjectAccessBanner access={challenge.projectAccess} />
+        )}
+        <ChallengeProgressCard challenge={challenge} />
+        <ListRow
+          title={`${formatDate(startsAt)} – ${formatDate(endsAt)}`}
+          subtitle={t('endTime', { time: formatTime(endsAt) })}
+          leading={<IconTile icon="calendar-outline" tone="challenge" />}
+        />
+        <OrganisingProjectRow activity={challenge} />
+        {challenge.participantCount > 0 && <ChallengeGroupSection challenge={challenge} />}
+      </ScrollContent>
+
+      <ChallengeFooter challenge={challenge} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+});

@@ -1,0 +1,92 @@
+import {
+  EVENT_DESCRIPTION_MAX_LENGTH,
+  EVENT_PLACE_NAME_MAX_LENGTH,
+  EVENT_TITLE_MAX_LENGTH,
+} from '@nabura/domain/events';
+import type { EventInput } from '@nabura/domain/events';
+import { useState } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../../context/PlatformContext';
+import { useSaveActivity } from '../../hooks/activities/useSaveActivity';
+import { useJoinedProjects } from '../../hooks/useJoinedProjects';
+import { useSchemaResolver } from '../../hooks/useSchemaResolver';
+import { useUpdateEventMutation } from '../../store/eventsApi';
+import { eventKind } from '../../store/outbox/activityKinds';
+import { EVENT_APPEARANCE } from '../activities/activityAppearances';
+import { ActivityFormContent } from '../activities/ActivityFormContent';
+import { PeriodFields } from '../activities/PeriodFields';
+import { FormTextField } from '../forms/FormTextField';
+import { LocationField } from '../map/LocationField';
+import { createEmptyEventValues, eventFormSchema, toEventFormValues } from './eventFormValues';
+
+interface EventFormProps {
+  projectId: string;
+  /** The published or unsent event to edit. */
+  event?: EventInput;
+  isPublished: boolean;
+}
+
+export function EventForm({ projectId, event, isPublished }: EventFormProps) {
+  const { t } = useTranslation(['events', 'common']);
+  const { clock, random } = usePlatform();
+  const [id] = useState(() => event?.id ?? random.createUuid());
+  const zone = useJoinedProjects()?.find(project => project.id === projectId)?.zone;
+  const [updateEvent] = useUpdateEventMutation();
+
+  const form = useForm({
+    resolver: useSchemaResolver(eventFormSchema, { position: t('form.pinRequired') }),
+    defaultValues: event ? toEventFormValues(event) : createEmptyEventValues(clock.getTimeMs()),
+  });
+  const position = useController({ control: form.control, name: 'position' });
+
+  const saveEvent = useSaveActivity({
+    kind: eventKind,
+    isPublished,
+    isDirty: form.formState.isDirty,
+    sendUpdate: input => updateEvent(input).unwrap(),
+    detailTarget: { name: 'EventDetail', params: { eventId: id } },
+  });
+
+  return (
+    <FormProvider {...form}>
+      <ActivityFormContent
+        isPublished={isPublished}
+        onSubmit={form.handleSubmit(fields => saveEvent({ ...fields, id, projectId }))}
+      >
+        <FormTextField
+          control={form.control}
+          name="title"
+          label={t('form.title')}
+          placeholder={t('form.titlePlaceholder')}
+          characterLimit={EVENT_TITLE_MAX_LENGTH}
+        />
+        <PeriodFields />
+        <FormTextField
+          control={form.control}
+          name="placeName"
+          label={t('form.placeName')}
+          placeholder={t('form.placeNamePlaceholder')}
+          characterLimit={EVENT_PLACE_NAME_MAX_LENGTH}
+        />
+        <LocationField
+          value={position.field.value}
+          onChange={position.field.onChange}
+          error={position.fieldState.error?.message}
+          pin={EVENT_APPEARANCE}
+          zone={zone}
+        />
+        <FormTextField
+          control={form.control}
+          name="description"
+          label={t('form.description')}
+          annotation={t('common:optional')}
+          placeholder={t('form.descriptionPlaceholder')}
+          characterLimit={EVENT_DESCRIPTION_MAX_LENGTH}
+          multiline
+        />
+      </ActivityFormContent>
+    </FormProvider>
+  );
+}

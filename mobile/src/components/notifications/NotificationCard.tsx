@@ -1,0 +1,86 @@
+import type { Notification } from '@nabura/domain/notifications';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePersonName } from '../../hooks/usePersonName';
+import { joinFacts } from '../../i18n/formatters';
+import type { RouteTarget } from '../../navigation/routeTypes';
+import { createStyleHook } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { ReviewBadge } from '../contributions/ReviewBadge';
+import { NotificationIcon } from './NotificationIcon';
+
+interface NotificationCardProps {
+  notification: Notification;
+  isNew: boolean;
+}
+
+function getSubjectTarget({ subjectType, subjectId }: Notification): RouteTarget {
+  switch (subjectType) {
+    case 'contribution':
+      return { name: 'ContributionDetail', params: { contributionId: subjectId } };
+    case 'event':
+      return { name: 'EventDetail', params: { eventId: subjectId } };
+    case 'challenge':
+      return { name: 'ChallengeDetail', params: { challengeId: subjectId } };
+    case 'questionnaire':
+      return { name: 'Questionnaire', params: { questionnaireId: subjectId } };
+  }
+}
+
+export function NotificationCard({ notification, isNew }: NotificationCardProps) {
+  const { t } = useTranslation('notifications');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatAge } = useFormatters();
+  const name = usePersonName(notification.actor);
+  const { kind, otherActorCount, body, reviewStatus } = notification;
+
+  const headline =
+    otherActorCount > 0
+      ? t('likeWithOthers', { name, count: otherActorCount })
+      : t(`kinds.${kind}`, { name });
+
+  return (
+    <SurfaceCard
+      onPress={() => navigation.navigate(getSubjectTarget(notification))}
+      style={styles.card}
+    >
+      <NotificationIcon notification={notification} />
+      <View style={styles.content}>
+        <View>
+          <AppText variant="label" color={isNew ? 'link' : 'textMuted'}>
+            {headline}
+          </AppText>
+          <AppText variant="bodyStrong">{notification.subjectTitle}</AppText>
+        </View>
+        {reviewStatus && <ReviewBadge reviewStatus={reviewStatus} />}
+        {!!body && (
+          <AppText variant="secondary" numberOfLines={2}>
+            {body}
+          </AppText>
+        )}
+        <AppText variant="caption" color="textMuted">
+          {joinFacts(formatAge(notification.createdAt), notification.projectTitle)}
+        </AppText>
+      </View>
+      {isNew && <View style={styles.dot} />}
+    </SurfaceCard>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  content: { flex: 1, gap: spacing.xs },
+  dot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    marginTop: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.link,
+  },
+}));
