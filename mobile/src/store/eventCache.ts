@@ -1,6 +1,7 @@
 import type { Attendance } from '@nabura/domain/events';
 
 import { eventsApi } from './eventsApi';
+import { feedApi } from './feedApi';
 import { listPagedItems } from './paging';
 import type { PagedData } from './paging';
 import type { AppThunk } from './store';
@@ -20,6 +21,9 @@ export function updateCachedAttendance(eventId: string, attendance: Partial<Atte
     dispatch(updateQueryData('getEvent', eventId, event => Object.assign(event, attendance)));
     for (const source of selectCachedArgsForQuery(getState(), 'listEvents')) {
       dispatch(updateQueryData('listEvents', source, updateList));
+    }
+    for (const type of feedApi.util.selectCachedArgsForQuery(getState(), 'getFeed')) {
+      dispatch(feedApi.util.updateQueryData('getFeed', type, updateList));
     }
   };
 }

@@ -79,13 +79,13 @@ export async function createChallenge(
   return { resource: challenge, isNew };
 }
 
-export function updateChallenge(
-  { clock, runTransaction }: Dependencies,
+export async function updateChallenge(
+  { clock, realtime, runTransaction }: Dependencies,
   userId: string,
   id: string,
   update: ChallengeUpdate,
 ): Promise<Challenge> {
-  return runTransaction(async repositories => {
+  const savedChallenge = await runTransaction(async repositories => {
     await repositories.challenges.lock(id);
     const challenge = await getChallenge({ repositories }, userId, id);
     assertCanEditProject(challenge.projectAccess);
@@ -105,6 +105,9 @@ export function updateChallenge(
     });
     return getChallenge({ repositories }, userId, id);
   });
+
+  realtime.publish({ type: 'activity.changed', projectId: savedChallenge.projectId });
+  return savedChallenge;
 }
 
 export async function deleteChallenge(
@@ -116,6 +119,7 @@ export async function deleteChallenge(
   assertCanEditProject(challenge.projectAccess);
 
   await dependencies.repositories.challenges.delete(id);
+  dependencies.realtime.publish({ type: 'activity.changed', projectId: challenge.projectId });
 }
 
 /** A participant can repeat the request even after the challenge has ended. */

@@ -89,13 +89,13 @@ export async function createEvent(
   return { resource: event, isNew };
 }
 
-export function updateEvent(
-  { clock, runTransaction }: Dependencies,
+export async function updateEvent(
+  { clock, realtime, runTransaction }: Dependencies,
   userId: string,
   id: string,
   update: EventUpdate,
 ): Promise<ProjectEvent> {
-  return runTransaction(async repositories => {
+  const savedEvent = await runTransaction(async repositories => {
     await repositories.events.lock(id);
     const event = await getEvent({ repositories }, userId, id);
     assertCanEditProject(event.projectAccess);
@@ -115,4 +115,7 @@ export function updateEvent(
     });
     return getEvent({ repositories }, userId, id);
   });
+
+  realtime.publish({ type: 'activity.changed', projectId: savedEvent.projectId });
+  return savedEvent;
 }

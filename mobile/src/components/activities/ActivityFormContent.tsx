@@ -18,7 +18,9 @@ export function ActivityFormContent({ isPublished, onSubmit, children }: Activit
   const label = t(isPublished ? 'common:actions.save' : 'form.publish');
 
   return (
-    <FormContent footer={<PillButton label={label} isLoading={isSubmitting} onPress={submitForm} />}>
+    <FormContent
+      footer={<PillButton label={label} isLoading={isSubmitting} onPress={submitForm} />}
+    >
       {children}
       {isPublished && <Banner icon="notifications-outline" title={t('form.changeNotice')} />}
     </FormContent>

@@ -14,10 +14,14 @@ const PERMISSION_COLLECTION: CollectionDefinition<PermissionResult> = {
   isKeptAfterSignOut: true,
 };
 
+export function useStoredPermission(): PermissionResult | undefined {
+  return useStoredRecord(PERMISSION_COLLECTION, SINGLETON_RECORD_ID);
+}
+
 export function useNotificationPermission() {
   const { notifications, system } = usePlatform();
   const collection = useCollection(PERMISSION_COLLECTION);
-  const permission = useStoredRecord(PERMISSION_COLLECTION, SINGLETON_RECORD_ID);
+  const permission = useStoredPermission();
   // Android reports a permission dialog as leaving the app, which stops a trace.
   const canRequest = useNavigationState(state =>
     state.routes.every(route => route.name !== 'Recording'),

@@ -42,6 +42,7 @@ export const challengeKind: OutboxKind<ChallengeInput> = {
     name: 'ChallengeForm',
     params: { projectId: payload.projectId, challengeId: payload.id },
   }),
+  getDeletionPath: ({ id }) => `/challenges/${id}`,
   async sendPayload(input, { dispatch }) {
     const challenge = await dispatch(createChallenge.initiate(input, { track: false })).unwrap();
     if (isOutdated(challenge, input)) {
