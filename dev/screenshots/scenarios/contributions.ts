@@ -14,7 +14,7 @@ export const scenarios: Scenario[] = [
       await openLink(buildDetailLink('Lime trees along the Kanaalstraat'));
       await capture('Contribution detail');
 
-      await tapControl(t('photos.numbered', { number: 1, total: 2 }));
+      await tapControl(t('photos.numbered', { number: 1, total: 3 }));
       await capture('Photo viewer');
       await tapControl(t('actions.close'));
 

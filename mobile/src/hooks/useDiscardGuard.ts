@@ -2,13 +2,18 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Confirmation } from '../components/sheets/ConfirmationSheet';
 import { useSheets } from '../components/sheets/SheetProvider';
 
 /**
  * Asks before a screen with unsaved input closes, by any means. Call the returned `allowRemoval`
  * before leaving after a save.
  */
-export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void) {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => void,
+  wording?: Pick<Confirmation, 'title' | 'message'>,
+) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useSheets();
@@ -22,6 +27,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void
         confirmLabel: t('actions.discard'),
         cancelLabel: t('discardChanges.keepEditing'),
         isDestructive: true,
+        ...wording,
       });
       if (!isConfirmed) {
         return;

@@ -44,12 +44,16 @@ export function TypePicker({ value, onChange }: TypePickerProps) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  picker: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  picker: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
   option: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: '21%',
+    minWidth: '22.5%',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,

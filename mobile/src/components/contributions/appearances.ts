@@ -14,7 +14,7 @@ export const CONTRIBUTION_APPEARANCES: Record<ContributionType, PinAppearance> =
 export const REVIEW_APPEARANCES: Record<ReviewStatus, PinAppearance> = {
   open: { icon: 'chatbox-ellipses-outline', tone: 'neutral' },
   under_review: { icon: 'hourglass-outline', tone: 'event' },
-  planned: { icon: 'calendar-outline', tone: 'brand' },
+  planned: { icon: 'calendar-clear-outline', tone: 'brand' },
   completed: { icon: 'checkmark-circle-outline', tone: 'place' },
   rejected: { icon: 'close-circle-outline', tone: 'neutral' },
 };

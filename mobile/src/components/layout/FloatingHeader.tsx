@@ -8,6 +8,7 @@ import { createStyleHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { StatusBarScrim } from './StatusBarScrim';
 
 interface FloatingHeaderProps extends PropsWithChildren {
   /** Turns the header into an opaque bar that shows `title`. See `useHeroScroll`. */
@@ -24,6 +25,7 @@ export function FloatingHeader({ isOpaque = false, title, children }: FloatingHe
 
   return (
     <View style={[styles.header, isOpaque && styles.opaque, { paddingTop }]}>
+      {!isOpaque && <StatusBarScrim />}
       <IconButton
         variant="floating"
         icon="chevron-back"

@@ -40,7 +40,7 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: { gap: spacing.md, marginBottom: spacing.md },
   separator: { height: spacing.md },
 });

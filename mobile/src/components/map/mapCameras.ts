@@ -5,7 +5,7 @@ import type { MapCamera, MapInsets } from '../../platform/maps';
 import { spacing } from '../../styles/tokens';
 
 export const STREET_ZOOM = 16;
-export const NEIGHBOURHOOD_ZOOM = 14;
+export const NEIGHBOURHOOD_ZOOM = 14.7;
 
 export const MAP_PADDING: MapInsets = {
   top: spacing.xl,

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
@@ -34,7 +34,7 @@ export function MediaModal({ title, onClose, children }: MediaModalProps) {
         {children}
         <View style={[styles.header, { top }]}>
           <IconButton variant="media" icon="close" label={t('actions.close')} onPress={onClose} />
-          <AppText variant="button" color="onMedia">
+          <AppText variant="button" color="onMedia" style={styles.title}>
             {title}
           </AppText>
         </View>
@@ -50,6 +50,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     left: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
+  },
+  title: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.mediaScrim,
   },
 }));

@@ -58,5 +58,5 @@ export function useNeighbourhoodSources(
     return sources.map(source => ({ ...source, onFeaturePress: openContribution }));
   }, [pins, unsentContributions, type, theme, navigation]);
 
-  return [zoneSource, positionSource, clusterSource, ...pinSources];
+  return [zoneSource, clusterSource, ...pinSources, positionSource];
 }

@@ -6,6 +6,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
+import { StatusBarScrim } from '../../components/layout/StatusBarScrim';
 import { BaseMap } from '../../components/map/BaseMap';
 import { createZoneCamera, MAP_PADDING, STREET_ZOOM } from '../../components/map/mapCameras';
 import { MapActions } from '../../components/neighbourhoodMap/MapActions';
@@ -79,6 +80,7 @@ export function NeighbourhoodMapScreen() {
         onGestureStart={releaseCamera}
         onLongPress={openContributionForm}
       />
+      <StatusBarScrim />
       <MapToolbar
         type={type}
         onTypeChange={setType}

@@ -1,0 +1,32 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+
+/** Keeps the status bar readable above any photo or map. */
+export function StatusBarScrim() {
+  const { background } = useTheme().colors;
+  const height = useSafeAreaInsets().top + spacing.xl;
+  const gradientId = useId();
+
+  return (
+    <View aria-hidden style={styles.scrim}>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={background} stopOpacity={0.8} />
+            <Stop offset={1} stopColor={background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});
