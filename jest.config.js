@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
+  'nanoid',
   'standard-navigation',
 ];
 

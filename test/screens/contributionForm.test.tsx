@@ -84,6 +84,16 @@ describe('location', () => {
 });
 
 describe('photos', () => {
+  test('disables Save until a picked photo is stored', async () => {
+    const { platform } = await launchAsMember();
+    platform.photoFiles.importPhoto = () => new Promise(() => {});
+    await openContributionForm();
+
+    await pressButton('Choose');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   test('offers only the picker after the camera permission is denied', async () => {
     const { platform } = await launchAsMember();
     platform.camera.permission.answer = 'denied';

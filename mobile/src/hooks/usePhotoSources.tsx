@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/common/ToastProvider';
+import { useReportFormBusy } from '../components/forms/formBusyState';
 import { CameraModal } from '../components/photos/CameraModal';
 import { useAccount } from '../context/AccountContext';
 import { usePlatform } from '../context/PlatformContext';
@@ -41,9 +42,13 @@ export function usePhotoSources(onPhotosAdded: (photoIds: string[]) => void) {
     setIsCameraDenied(!isGranted);
   });
 
-  const [openPicker] = useAsyncAction(async (maxCount: number) =>
+  const [openPicker, isPicking] = useAsyncAction(async (maxCount: number) =>
     importPhotos(await photoPicker.pickPhotos(maxCount)),
   );
+
+  // The picker can close seconds before it delivers the files.
+  const isAddingPhotos = isPicking || isImporting;
+  useReportFormBusy(isAddingPhotos);
 
   function handlePhotoTaken(uri: string) {
     setIsCameraOpen(false);
@@ -63,5 +68,5 @@ export function usePhotoSources(onPhotosAdded: (photoIds: string[]) => void) {
     />
   );
 
-  return { openCamera, openPicker, isCameraDenied, isImporting, cameraModal };
+  return { openCamera, openPicker, isCameraDenied, isAddingPhotos, cameraModal };
 }

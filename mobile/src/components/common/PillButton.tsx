@@ -1,9 +1,11 @@
+import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../styles/palettes';
 import { createStyleHook, useTheme } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
+import { FormBusyContext } from '../forms/formBusyState';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -39,13 +41,14 @@ export function PillButton({
 }: PillButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isFormBusy = useContext(FormBusyContext).isBusy;
   const labelColor = LABEL_COLORS[variant];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isFormBusy}
       onPress={onPress}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >

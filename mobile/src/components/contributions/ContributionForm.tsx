@@ -97,7 +97,7 @@ export function ContributionForm(props: ContributionFormProps) {
       <ContributionTextFields form={form} searchPosition={isEdit ? null : queryPosition} />
       <ContributionLocationFields
         form={form}
-        zone={projects.find(({ id }) => id === projectId)?.zone}
+        project={projects.find(({ id }) => id === projectId)}
         isInsidePrivacyZone={isInsidePrivacyZone}
       />
     </FormContent>

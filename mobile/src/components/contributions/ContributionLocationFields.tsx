@@ -1,11 +1,12 @@
 import { extractPosition } from '@nabura/domain/geometry';
 import type { Position } from '@nabura/domain/geometry';
+import type { Project } from '@nabura/domain/projects';
 import { isInsideZone } from '@nabura/domain/zones';
-import type { Zone } from '@nabura/domain/zones';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ContributionFormHandle } from '../../hooks/contributions/useContributionForm';
+import { useProjectsWithExactZones } from '../../hooks/projects/useProjectsWithExactZones';
 import { Banner } from '../common/Banner';
 import { FormTextField } from '../forms/FormTextField';
 import { LocationField } from '../map/LocationField';
@@ -13,19 +14,20 @@ import { CONTRIBUTION_APPEARANCES } from './appearances';
 
 interface ContributionLocationFieldsProps {
   form: ContributionFormHandle;
-  zone: Zone | undefined;
+  project: Project | undefined;
   isInsidePrivacyZone: boolean;
 }
 
 export function ContributionLocationFields({
   form: { control, setValue },
-  zone,
+  project,
   isInsidePrivacyZone,
 }: ContributionLocationFieldsProps) {
   const { t } = useTranslation(['contributions', 'common']);
   const [type, lat, lng] = useWatch({ control, name: ['type', 'lat', 'lng'] });
   const { errors } = useFormState({ control, name: 'lat' });
   const position = extractPosition({ lat, lng });
+  const zone = (useProjectsWithExactZones().find(({ id }) => id === project?.id) ?? project)?.zone;
 
   function changePosition(nextPosition: Position) {
     setValue('lng', nextPosition.lng);

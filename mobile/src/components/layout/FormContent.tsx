@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
 import { ErrorScrollContext, useErrorScrolling } from '../forms/errorScrolling';
+import { FormBusyContext } from '../forms/formBusyState';
 import { Footer } from './Footer';
 
 interface FormContentProps extends PropsWithChildren {
@@ -16,12 +17,14 @@ interface FormContentProps extends PropsWithChildren {
 /** The body of a form. The focused field and the footer stay above the keyboard. */
 export function FormContent({ footer, children }: FormContentProps) {
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isBusy, setIsBusy] = useState(false);
+  const busyState = useMemo(() => ({ isBusy, setIsBusy }), [isBusy]);
   const coveredFooterHeight = Math.max(useBottomInset() - spacing.sm, 0);
   const { scrollRef, contentRef, registerError, handleContentTouch, handleFooterTouch } =
     useErrorScrolling();
 
   return (
-    <>
+    <FormBusyContext value={busyState}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight - coveredFooterHeight + spacing.xxl}
@@ -40,7 +43,7 @@ export function FormContent({ footer, children }: FormContentProps) {
       >
         <Footer>{footer}</Footer>
       </KeyboardStickyView>
-    </>
+    </FormBusyContext>
   );
 }
 

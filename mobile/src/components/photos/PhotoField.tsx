@@ -33,7 +33,7 @@ export function PhotoField({
   const { showError } = useToast();
   const sources = usePhotoSources(photoIds => onChange([...photoKeys, ...photoIds]));
   const remainingCount = maxCount - photoKeys.length;
-  const buttonState = { isInvalid: !!error, isLoading: sources.isImporting };
+  const buttonState = { isInvalid: !!error, isLoading: sources.isAddingPhotos };
 
   function removePhoto(photoKey: string) {
     onChange(photoKeys.filter(key => key !== photoKey));
@@ -54,7 +54,7 @@ export function PhotoField({
               <Photo photoKey={photoKey} style={styles.thumbnail} />
               <Touchable
                 aria-label={t('photos.remove', { number: index + 1 })}
-                disabled={sources.isImporting}
+                disabled={sources.isAddingPhotos}
                 onPress={() => removePhoto(photoKey)}
                 style={styles.removeButton}
               >

@@ -54,7 +54,7 @@ export function AvatarField({ person, value, onChange }: AvatarFieldProps) {
 
   return (
     <>
-      <Touchable disabled={sources.isImporting} onPress={openPhotoMenu} style={styles.field}>
+      <Touchable disabled={sources.isAddingPhotos} onPress={openPhotoMenu} style={styles.field}>
         <View>
           {value ? (
             <Photo photoKey={value} style={styles.photo} />
