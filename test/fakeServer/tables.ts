@@ -17,6 +17,7 @@ export function createTables() {
     notificationReadMarkers: [],
     notifications: [],
     oneTimeCodes: [],
+    openFlags: [],
     organiserGrants: [],
     patternCells: [],
     photoAttachments: [],

@@ -31,11 +31,13 @@ async function* readText(filePath: string): AsyncGenerator<string> {
   }
 }
 
+function normalizeColumnName(name: string): string {
+  return name.replaceAll('"', '').trim().toLowerCase().replace(/\s+/g, '_');
+}
+
 function parseHeader(line: string, lineNumber: number): Header | null {
   for (const delimiter of DELIMITERS) {
-    const columns = line
-      .split(delimiter)
-      .map(name => name.replaceAll('"', '').trim().toLowerCase());
+    const columns = line.split(delimiter).map(normalizeColumnName);
     const format = ADDRESS_FORMATS.find(({ requiredColumns }) =>
       requiredColumns.every(name => columns.includes(name)),
     );

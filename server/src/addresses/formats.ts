@@ -17,12 +17,21 @@ export interface AddressFormat {
 /** The BAN gives this number to a street or hamlet that has no house numbers. */
 const BAN_NO_HOUSE_NUMBER = '99999';
 
+/** Restores a whole number that a spreadsheet saved as `12.0`. */
+function removeZeroFraction(text: string): string {
+  return text.replace(/^(\d+)[.,]0+$/, '$1');
+}
+
 export const ADDRESS_FORMATS: AddressFormat[] = [
   {
     name: 'OpenAddresses',
     requiredColumns: ['lon', 'lat', 'number', 'street'],
     isNumberFirst: false,
-    readParts: ({ street = '', number = '', city = '' }) => ({ street, houseNumber: number, city }),
+    readParts: ({ street = '', number = '', city = '' }) => ({
+      street,
+      houseNumber: removeZeroFraction(number),
+      city,
+    }),
   },
   {
     name: 'BAN',
@@ -30,7 +39,7 @@ export const ADDRESS_FORMATS: AddressFormat[] = [
     isNumberFirst: true,
     readParts: ({ nom_voie: street = '', numero = '', rep = '', nom_commune: city = '' }) => ({
       street,
-      houseNumber: numero === BAN_NO_HOUSE_NUMBER ? '' : `${numero} ${rep}`,
+      houseNumber: `${removeZeroFraction(numero).replace(BAN_NO_HOUSE_NUMBER, '')} ${rep}`,
       city,
     }),
   },

@@ -38,7 +38,7 @@ async function* readBatches(
     const label = formatAddress(parts, isNumberFirst || header.format.isNumberFirst);
     if (label && !labelSchema.safeParse(label).success) {
       throw new Error(
-        `Line ${lineNumber}: the address must be text of at most ${ADDRESS_MAX_LENGTH} characters.`,
+        `Line ${lineNumber}: the address has a NUL character or more than ${ADDRESS_MAX_LENGTH} characters.`,
       );
     }
 

@@ -34,6 +34,10 @@ export async function moderateContribution(
         createdAt: getTimestamp(dependencies.clock),
       });
     }
+    await transaction.flags.resolve(contribution.projectId, {
+      targetType: 'contribution',
+      targetId: id,
+    });
   });
 
   return { ...contribution, status: input.status, moderationReason };
@@ -61,6 +65,10 @@ export async function moderateComment(
         createdAt: getTimestamp(dependencies.clock),
       });
     }
+    await transaction.flags.resolve(contribution.projectId, {
+      targetType: 'comment',
+      targetId: id,
+    });
   });
 
   return { ...comment, status: input.status, moderationReason };

@@ -20,7 +20,3 @@ export function setProjectStatus(organiser, project, status) {
 export function blockUser(account, blockedAccount) {
   return readBody(account.client.put(`/users/${blockedAccount.user.id}/block`));
 }
-
-export function banUser(organiser, project, account) {
-  return readBody(organiser.client.put(`/projects/${project.id}/bans/${account.user.id}`));
-}
