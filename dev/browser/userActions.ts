@@ -4,15 +4,17 @@ import { renderJpeg } from '../pictures/renderJpeg';
 import { drawScene } from '../pictures/scenes';
 import type { SceneName } from '../pictures/scenes';
 
-const CONTROL_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch', 'menuitem'] as const;
-
 type Label = string | RegExp;
+type Role = Parameters<Page['getByRole']>[0];
+
+const CONTROL_ROLES: Role[] = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch', 'menuitem'];
+const FIELD_ROLES: Role[] = ['textbox', 'searchbox'];
 
 export function createUserActions(page: Page) {
-  function locateControls(name: Label, exact: boolean): Locator {
-    return CONTROL_ROLES.map(role => page.getByRole(role, { name, exact })).reduce(
-      (union, locator) => union.or(locator),
-    );
+  function locateRoles(roles: Role[], name: Label, exact = false): Locator {
+    return roles
+      .map(role => page.getByRole(role, { name, exact }))
+      .reduce((union, locator) => union.or(locator));
   }
 
   function locateText(text: Label): Locator {
@@ -25,10 +27,10 @@ export function createUserActions(page: Page) {
    * exact match, taps the first control whose name contains `label`.
    */
   async function tapControl(label: Label): Promise<void> {
-    const partialMatch = locateControls(label, false).first();
+    const partialMatch = locateRoles(CONTROL_ROLES, label).first();
     await partialMatch.waitFor();
 
-    const exactMatch = locateControls(label, true).last();
+    const exactMatch = locateRoles(CONTROL_ROLES, label, true).last();
     const hasExactMatch = typeof label === 'string' && (await exactMatch.count()) > 0;
     await (hasExactMatch ? exactMatch : partialMatch).click();
   }
@@ -53,8 +55,7 @@ export function createUserActions(page: Page) {
     pickFiles,
     pickPhotos,
     tapControl,
-    fillField: (label: Label, text: string) =>
-      page.getByRole('textbox', { name: label }).last().fill(text),
+    fillField: (label: Label, text: string) => locateRoles(FIELD_ROLES, label).last().fill(text),
     waitForText: (text: Label) => locateText(text).waitFor(),
     scrollToText: (text: Label) =>
       locateText(text).evaluate(element => element.scrollIntoView({ block: 'center' })),

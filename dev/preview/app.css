@@ -79,9 +79,9 @@ body > div[style*='safe-area-inset-top'] {
 
 .map-attribution {
   position: absolute;
-  inset-inline: 0;
+  left: 0;
   display: flex;
-  justify-content: space-between;
+  gap: 8px;
   margin: 8px;
   color: light-dark(#5b636e, #a9b2bc);
   font: 700 12px/16px Roboto;

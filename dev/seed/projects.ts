@@ -33,7 +33,7 @@ export const PROJECTS = {
   molenbuurt: defineProject({
     title: 'Greener Molenbuurt',
     description: 'Help choose where trees, benches and safer crossings go this year. The district has set aside a budget for the ideas with the most support.',
-    outline: [[-3.3, 3.4], [2.2, 4.4], [3.6, 1], [2.9, -3.5], [-2, -3.6], [-3.7, -1]],
+    outline: [[-3.3, 3.4], [2.2, 4.4], [3.6, 1], [2.9, -3.3], [-2, -3.5], [-3.7, -1]],
     members: ['resident', 'surveyor', ...NEIGHBOUR_KEYS],
   }),
   schoolRoutes: defineProject({
@@ -45,7 +45,7 @@ export const PROJECTS = {
   buildingSurvey: defineProject({
     title: 'Harbour quarter building survey',
     description: 'The heritage office is recording the age, use and condition of every building around the old harbour. Residents are welcome to add what they know.',
-    outline: [[-4.2, -4], [4.3, -3.9], [4.2, -8.3], [0, -9.4], [-4.3, -8.4]],
+    outline: [[-4.2, -3.9], [0.5, -4], [4.3, -3.9], [4.2, -8.3], [0, -9.4], [-4.3, -8.4]],
     isProfessional: true,
     members: ['surveyor', 'priya', 'jonas', 'henk', 'els', 'wim', 'ruben'],
     surveyors: ['surveyor', 'priya', 'jonas'],
