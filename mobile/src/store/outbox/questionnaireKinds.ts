@@ -1,7 +1,8 @@
 import type { Answers } from '@nabura/domain/answers';
 import type { QuestionnaireInput } from '@nabura/domain/questionnaires';
-import type { ResponseContent } from '@nabura/domain/responses';
+import type { ResponseContent, SubmittedResponse } from '@nabura/domain/responses';
 
+import { listPagedItems } from '../paging';
 import { questionnairesApi } from '../questionnairesApi';
 import { RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
 import { responsesApi } from '../responsesApi';
@@ -20,6 +21,7 @@ export const questionnaireKind: OutboxKind<QuestionnairePayload> = {
     name: 'QuestionnaireBuilder',
     params: { projectId: payload.input.projectId, questionnaireId: id },
   }),
+  getDeletionPath: ({ id }) => `/questionnaires/${id}`,
   async sendPayload({ input, isRevision }, { dispatch }) {
     const { createQuestionnaire, updateQuestionnaire } = questionnairesApi.endpoints;
 
@@ -39,7 +41,14 @@ function resolveAnswerPhotos(answers: Answers, { resolvePhotoKey }: SendContext)
   );
 }
 
-/** Keeps the questionnaire answered when the connection drops before the list is fetched again. */
+function prependOwnResponse(response: SubmittedResponse) {
+  return responsesApi.util.updateQueryData('listOwnResponses', response.questionnaireId, data => {
+    if (!listPagedItems(data).some(item => item.id === response.id)) {
+      data.pages[0]?.items.unshift(response);
+    }
+  });
+}
+
 function incrementOwnResponseCount(questionnaireId: string) {
   return questionnairesApi.util.updateQueryData('listJoinedQuestionnaires', undefined, items => {
     const questionnaire = items.find(item => item.id === questionnaireId);
@@ -64,10 +73,13 @@ export const responseKind: OutboxKind<ResponseContent> = {
       photoKeys: payload.photoKeys.map(resolvePhotoKey),
     };
 
-    await dispatch(
+    const response = await dispatch(
       responsesApi.endpoints.submitResponse.initiate(content, { track: false }),
     ).unwrap();
-    dispatch(incrementOwnResponseCount(payload.questionnaireId));
+
+    // The connection may drop again before these lists are refetched.
+    dispatch(incrementOwnResponseCount(response.questionnaireId));
+    dispatch(prependOwnResponse(response));
 
     // The draft still exists when the app was killed right after queueing the response.
     await storage.getCollection(RESPONSE_DRAFT_COLLECTION).removeRecord(payload.id);

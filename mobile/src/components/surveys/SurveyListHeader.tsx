@@ -1,0 +1,68 @@
+import type { Questionnaire } from '@nabura/domain/questionnaires';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../context/AccountContext';
+import { useLocalResponses } from '../../hooks/questionnaires/useLocalResponses';
+import { useOpenResponseForm } from '../../hooks/questionnaires/useOpenResponseForm';
+import { useScheduleFigures } from '../../hooks/questionnaires/useScheduleFigures';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Banner } from '../common/Banner';
+import { FigureRow } from '../common/FigureRow';
+import { IconTile } from '../common/IconTile';
+import { ListCard } from '../common/ListCard';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { ResultsLink } from '../questionnaires/ResultsLink';
+import { ScheduleBanner } from '../questionnaires/ScheduleBanner';
+import { findResponseTitle } from '../responses/responseTitle';
+
+export function SurveyListHeader({ questionnaire }: { questionnaire: Questionnaire }) {
+  const { t } = useTranslation('questionnaires');
+  const { id, questions, ownResponseCount } = questionnaire;
+  const { outbox } = useAccount();
+  const { formatNumber } = useFormatters();
+  const openResponseForm = useOpenResponseForm(id);
+  const scheduleFigures = useScheduleFigures(questionnaire);
+  const { drafts, unsentItems } = useLocalResponses(id);
+  const failedItems = unsentItems.filter(item => item.status === 'failed');
+
+  const [retryFailedItems] = useAsyncAction(() =>
+    Promise.all(failedItems.map(item => outbox.retryItem(item.id))),
+  );
+
+  return (
+    <>
+      <ScheduleBanner questionnaire={questionnaire} />
+      <SurfaceCard>
+        <FigureRow
+          figures={[
+            {
+              value: formatNumber(ownResponseCount),
+              label: t('survey.sent', { count: ownResponseCount }),
+            },
+            { value: formatNumber(unsentItems.length), label: t('survey.unsent') },
+            ...scheduleFigures,
+          ]}
+        />
+      </SurfaceCard>
+      <ResultsLink questionnaire={questionnaire} />
+      {failedItems.length > 0 && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('survey.failed', { count: failedItems.length })}
+          action={{ label: t('survey.retryAll'), onPress: retryFailedItems }}
+        />
+      )}
+      {drafts.map(draft => (
+        <ListCard
+          key={draft.id}
+          title={findResponseTitle(questions, draft.answers) ?? t('response.title')}
+          subtitle={t(draft.completedAt ? 'returned.title' : 'survey.draft')}
+          leading={<IconTile icon="pencil-outline" tone="warning" />}
+          onPress={() => openResponseForm(draft.id)}
+        />
+      ))}
+    </>
+  );
+}
