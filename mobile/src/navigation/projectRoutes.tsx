@@ -6,6 +6,7 @@ import { InviteListScreen } from '../screens/invites/InviteListScreen';
 import { InviteScreen } from '../screens/invites/InviteScreen';
 import { ProjectLinkScreen } from '../screens/invites/ProjectLinkScreen';
 import { NearbyPeopleScreen } from '../screens/people/NearbyPeopleScreen';
+import { PersonProfileScreen } from '../screens/people/PersonProfileScreen';
 import { CreateProjectScreen } from '../screens/projects/CreateProjectScreen';
 import { CreateProjectZoneScreen } from '../screens/projects/CreateProjectZoneScreen';
 import { EditProjectScreen } from '../screens/projects/EditProjectScreen';
@@ -47,6 +48,7 @@ export const PROJECT_PATHS: PathConfigMap<ProjectRoutes> = {
   InviteEntry: 'invite',
   AcceptInvite: 'invite/:code',
   NearbyPeople: 'people',
+  PersonProfile: 'person/:userId',
 };
 
 export const projectScreens = (
@@ -64,5 +66,6 @@ export const projectScreens = (
     <Stack.Screen name="InviteEntry" component={InviteEntryScreen} options={FORM_OPTIONS} />
     <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
     <Stack.Screen name="NearbyPeople" component={NearbyPeopleScreen} />
+    <Stack.Screen name="PersonProfile" component={PersonProfileScreen} />
   </>
 );

@@ -5,25 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useChangeProjectStatus } from '../../hooks/projects/useChangeProjectStatus';
+import { useConfirmMembership } from '../../hooks/projects/useConfirmMembership';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJoinProjectMutation } from '../../store/projectsApi';
 import { spacing } from '../../styles/tokens';
 import { Banner } from '../common/Banner';
 import { PillButton } from '../common/PillButton';
-import { useToast } from '../common/ToastProvider';
 
 /** The user's next step in the project, or the reason why there is none. */
 export function ProjectActions({ project }: { project: Project }) {
   const { t } = useTranslation(['projects', 'common']);
   const navigation = useNavigation();
-  const { showToast } = useToast();
+  const confirmMembership = useConfirmMembership();
   const [sendJoinRequest] = useJoinProjectMutation();
   const [changeStatus] = useChangeProjectStatus(project);
   const projectId = project.id;
 
   const [joinProject, isJoining] = useAsyncAction(async () => {
-    await sendJoinRequest(projectId).unwrap();
-    showToast(t('detail.welcome', { project: project.title }));
+    confirmMembership(await sendJoinRequest(projectId).unwrap());
   });
 
   if (project.isBanned) {

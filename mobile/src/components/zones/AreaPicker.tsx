@@ -1,11 +1,12 @@
+import { removeAccents } from '@nabura/domain/accents';
 import type { BoundaryArea } from '@nabura/domain/boundaryFiles';
 import type { Zone } from '@nabura/domain/zones';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useZoneAreaText } from '../../hooks/zones/useZoneAreaText';
 import { useLanguage } from '../../hooks/useFormatters';
+import { useZoneAreaText } from '../../hooks/zones/useZoneAreaText';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
@@ -22,13 +23,8 @@ interface AreaPickerProps {
   onCancel: () => void;
 }
 
-/** Removes letter case and accents. */
 function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
+  return removeAccents(name).trim().toLowerCase();
 }
 
 function AreaCard({ name, zone, onPress }: { name: string; zone: Zone; onPress: () => void }) {

@@ -3,18 +3,18 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useStartCamera } from '../../hooks/contributions/useStartCamera';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useJoinedProjects } from '../../hooks/useJoinedProjects';
-import { useLocateDevice, usePosition } from '../../hooks/useLocation';
+import { useLocateDevice } from '../../hooks/useLocation';
 import type { useMapCamera } from '../../hooks/useMapCamera';
 import { useCornerMarkers } from '../../hooks/zones/useCornerMarkers';
 import type { OutlineEditor } from '../../hooks/zones/useOutlineEditor';
-import type { MapCamera, MapInsets } from '../../platform/maps';
+import type { MapInsets } from '../../platform/maps';
 import { useTheme } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
 import { BaseMap } from '../map/BaseMap';
-import { createZoneCamera, NEIGHBOURHOOD_ZOOM, OVERVIEW_CAMERA } from '../map/mapCameras';
+import { createZoneCamera, NEIGHBOURHOOD_ZOOM } from '../map/mapCameras';
 import { createOutlineSources } from './outlineSources';
 import { OutlineStatus } from './OutlineStatus';
 
@@ -34,8 +34,6 @@ interface OutlineMapProps {
 export function OutlineMap({ editor, camera: { mapRef, moveCamera } }: OutlineMapProps) {
   const { t } = useTranslation(['projects', 'common']);
   const theme = useTheme();
-  const position = usePosition();
-  const joinedZone = useJoinedProjects()?.[0]?.zone;
   const { locateDevice, isLocating } = useLocateDevice();
   const [bounds, setBounds] = useState<BoundingBox | null>(null);
   const markers = useCornerMarkers(editor, bounds);
@@ -46,15 +44,11 @@ export function OutlineMap({ editor, camera: { mapRef, moveCamera } }: OutlineMa
     [outline, zone, violation, theme],
   );
 
-  const [initialCamera] = useState((): MapCamera => {
-    if (zone) {
-      return createZoneCamera(zone, OUTLINE_MAP_PADDING);
+  const { startCamera, releaseCamera } = useStartCamera(newCamera => {
+    if (outline.length === 0) {
+      moveCamera(newCamera);
     }
-    if (position) {
-      return { center: position, zoom: NEIGHBOURHOOD_ZOOM };
-    }
-    return joinedZone ? createZoneCamera(joinedZone) : OVERVIEW_CAMERA;
-  });
+  }, OUTLINE_MAP_PADDING);
 
   const [centerOnDevice] = useAsyncAction(async () => {
     const sample = await locateDevice();
@@ -70,10 +64,11 @@ export function OutlineMap({ editor, camera: { mapRef, moveCamera } }: OutlineMa
           ref={mapRef}
           accessibilityLabel={t('zone.title')}
           isInteractive
-          initialCamera={initialCamera}
+          initialCamera={zone ? createZoneCamera(zone, OUTLINE_MAP_PADDING) : startCamera}
           sources={sources}
           markers={markers ?? []}
           onPress={editor.placeCorner}
+          onGestureStart={releaseCamera}
           onViewportChange={viewport => setBounds(viewport.bounds)}
         />
         <View style={styles.buttons}>

@@ -1,16 +1,17 @@
+import type { Project } from '@nabura/domain/projects';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasFailureCode } from '../../api/failures';
 import { PillButton } from '../../components/common/PillButton';
-import { useToast } from '../../components/common/ToastProvider';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyView } from '../../components/states/EmptyView';
 import { ErrorView } from '../../components/states/ErrorView';
 import { DetailSkeleton } from '../../components/states/Skeletons';
+import { useConfirmMembership } from '../../hooks/projects/useConfirmMembership';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useAcceptInviteMutation } from '../../store/invitesApi';
@@ -19,8 +20,8 @@ const REFUSAL_CODES = ['invite_invalid', 'project_closed', 'user_banned'] as con
 
 /** Accepts the invite and then gives way to Project detail. */
 export function AcceptInviteScreen({ navigation, route }: ScreenProps<'AcceptInvite'>) {
-  const { t } = useTranslation(['invites', 'projects', 'errors']);
-  const { showToast } = useToast();
+  const { t } = useTranslation(['invites', 'errors']);
+  const confirmMembership = useConfirmMembership();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [acceptInvite, { data: project, error }] = useAcceptInviteMutation();
@@ -31,13 +32,13 @@ export function AcceptInviteScreen({ navigation, route }: ScreenProps<'AcceptInv
     void acceptInvite(code);
   }, [acceptInvite, code, isOnline]);
 
-  const openProject = useEffectEvent((projectId: string, title: string) => {
-    showToast(t('projects:detail.welcome', { project: title }));
-    navigation.replace('ProjectDetail', { projectId });
+  const openProject = useEffectEvent((joinedProject: Project) => {
+    confirmMembership(joinedProject);
+    navigation.replace('ProjectDetail', { projectId: joinedProject.id });
   });
   useEffect(() => {
     if (project && isFocused) {
-      openProject(project.id, project.title);
+      openProject(project);
     }
   }, [project, isFocused]);
 

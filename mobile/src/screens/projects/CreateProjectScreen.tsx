@@ -1,6 +1,3 @@
-import { projectDetailsSchema } from '@nabura/domain/projects';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/common/AppText';
@@ -10,53 +7,21 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ProjectFields } from '../../components/projects/ProjectFields';
 import { ZoneField } from '../../components/zones/ZoneField';
-import { usePlatform } from '../../context/PlatformContext';
-import { useStoredProjectForm } from '../../hooks/projects/useStoredProjectForm';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useSchemaResolver } from '../../hooks/useSchemaResolver';
-import { useSubmitToOutbox } from '../../hooks/useSubmitToOutbox';
+import { useCreateProjectForm } from '../../hooks/projects/useCreateProjectForm';
 import type { ScreenProps } from '../../navigation/routeTypes';
-import { projectKind } from '../../store/outbox/projectKinds';
 
 export function CreateProjectScreen({ navigation, route }: ScreenProps<'CreateProject'>) {
   const { t } = useTranslation('projects');
-  const { random } = usePlatform();
-  const submitProject = useSubmitToOutbox(projectKind);
   const unsentProjectId = route.params?.unsentProjectId;
-  const [id] = useState(() => unsentProjectId ?? random.createUuid());
-  const { details, zone, hasChanges, storeDetails, clearForm } =
-    useStoredProjectForm(unsentProjectId);
-  const { allowRemoval } = useDiscardGuard(hasChanges, clearForm);
+  const { control, zone, isZoneMissing, createProject, isCreating } =
+    useCreateProjectForm(unsentProjectId);
 
-  const { control, formState, handleSubmit, subscribe } = useForm({
-    resolver: useSchemaResolver(projectDetailsSchema),
-    defaultValues: details,
-  });
-
-  useEffect(
-    () =>
-      subscribe({ formState: { values: true }, callback: ({ values }) => storeDetails(values) }),
-    [subscribe, storeDetails],
-  );
-
-  const [createProject, isCreating] = useAsyncAction(
-    handleSubmit(async values => {
-      if (!zone) {
-        return;
-      }
-
-      const payload = { ...values, id, zone, status: 'draft' } as const;
-      const outcome = await submitProject({ id, title: values.title, payload });
-
-      allowRemoval();
-      if (outcome === 'sent') {
-        navigation.replace('ProjectDetail', { projectId: id });
-      } else {
-        navigation.goBack();
-      }
-      clearForm();
-    }),
+  const zoneField = (
+    <ZoneField
+      zone={zone}
+      error={isZoneMissing ? t('form.zoneRequired') : undefined}
+      onPress={() => navigation.navigate('CreateProjectZone', route.params)}
+    />
   );
 
   return (
@@ -67,16 +32,7 @@ export function CreateProjectScreen({ navigation, route }: ScreenProps<'CreatePr
           <PillButton label={t('form.create')} isLoading={isCreating} onPress={createProject} />
         }
       >
-        <ProjectFields
-          control={control}
-          zoneField={
-            <ZoneField
-              zone={zone}
-              error={formState.isSubmitted && !zone ? t('form.zoneRequired') : undefined}
-              onPress={() => navigation.navigate('CreateProjectZone', { unsentProjectId })}
-            />
-          }
-        />
+        <ProjectFields control={control} zoneField={zoneField} />
         <AppText variant="secondary" color="textMuted">
           {t('form.draftNote')}
         </AppText>

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ZoneEditor } from '../../components/zones/ZoneEditor';
-import { useStoredProjectForm } from '../../hooks/projects/useStoredProjectForm';
+import { useProjectFormZone } from '../../hooks/projects/useProjectFormZone';
 import type { ScreenProps } from '../../navigation/routeTypes';
 
 export function CreateProjectZoneScreen({ route }: ScreenProps<'CreateProjectZone'>) {
   const { t } = useTranslation(['projects', 'common']);
-  const { zone, storeZone } = useStoredProjectForm(route.params?.unsentProjectId);
+  const { zone, storeZone } = useProjectFormZone(route.params?.unsentProjectId);
 
   return (
     <Screen>

@@ -5,11 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ProjectChallengeSection } from '../../components/challenges/ProjectChallengeSection';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { IconTile } from '../../components/common/IconTile';
 import { ListCard } from '../../components/common/ListCard';
 import { PillButton } from '../../components/common/PillButton';
+import { ProjectContributionSection } from '../../components/contributions/ProjectContributionSection';
+import { ProjectEventSection } from '../../components/events/ProjectEventSection';
 import { FloatingHeader } from '../../components/layout/FloatingHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -18,6 +21,7 @@ import { MAP_PADDING } from '../../components/map/mapCameras';
 import { ProjectActions } from '../../components/projects/ProjectActions';
 import { ProjectBadges } from '../../components/projects/ProjectBadges';
 import { ProjectFigures } from '../../components/projects/ProjectFigures';
+import { ProjectQuestionnaireSection } from '../../components/questionnaires/ProjectQuestionnaireSection';
 import { useSheets } from '../../components/sheets/SheetProvider';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
@@ -25,6 +29,7 @@ import { ZoneMap } from '../../components/zones/ZoneMap';
 import { useLeaveProject } from '../../hooks/projects/useLeaveProject';
 import { useTagRefreshControl } from '../../hooks/projects/useTagRefreshControl';
 import { useHeroScroll } from '../../hooks/useHeroScroll';
+import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useProjectSubscription } from '../../hooks/useRealtime';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useGetProjectQuery } from '../../store/projectsApi';
@@ -102,6 +107,10 @@ function ProjectDetail({ project }: { project: Project }) {
             onPress={openTools}
           />
         )}
+        <ProjectQuestionnaireSection project={project} />
+        <ProjectChallengeSection project={project} />
+        <ProjectEventSection project={project} />
+        <ProjectContributionSection project={project} />
         {role !== null && (
           <PillButton variant="text" isCompact label={t('leave.action')} onPress={leaveProject} />
         )}
@@ -119,12 +128,15 @@ function ProjectDetail({ project }: { project: Project }) {
 }
 
 export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
-  const query = useGetProjectQuery(route.params.projectId);
-  useProjectSubscription([query.currentData?.id]);
+  const { projectId } = route.params;
+  const query = useGetProjectQuery(projectId);
+  const joinedProject = useJoinedProjects()?.find(project => project.id === projectId);
+  const currentData = query.currentData ?? joinedProject;
+  useProjectSubscription([currentData?.id]);
 
   return (
     <Screen>
-      <QueryView query={query} placeholderHeader={<ScreenHeader />}>
+      <QueryView query={{ ...query, currentData }} placeholderHeader={<ScreenHeader />}>
         {project => <ProjectDetail project={project} />}
       </QueryView>
     </Screen>

@@ -94,6 +94,7 @@ export const projects = {
     status: 'Status',
     exports: 'Exporte',
     exportContributions: 'Beiträge exportieren',
+    exporting: 'Datei wird vorbereitet…',
   },
   form: {
     create: 'Projekt erstellen',

@@ -93,6 +93,7 @@ export const projects = {
     status: 'Status',
     exports: 'Exports',
     exportContributions: 'Export contributions',
+    exporting: 'Preparing the file…',
   },
   form: {
     create: 'Create project',

@@ -94,6 +94,7 @@ export const projects = {
     status: 'Statut',
     exports: 'Exports',
     exportContributions: 'Exporter les contributions',
+    exporting: 'Préparation du fichier…',
   },
   form: {
     create: 'Créer un projet',

@@ -93,6 +93,7 @@ export const projects = {
     status: 'Status',
     exports: 'Exports',
     exportContributions: 'Bijdragen exporteren',
+    exporting: 'Bestand voorbereiden…',
   },
   form: {
     create: 'Project maken',
