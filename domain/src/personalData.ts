@@ -7,6 +7,13 @@ export const deletionRequestSchema = z.object({
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
+/** Form of `POST /delete-account`. The first step posts `email`; the second adds `code`. */
+export const deletionFormSchema = z.object({
+  email: z.string().default(''),
+  code: z.string().optional(),
+  shouldDeleteContent: z.stringbool().default(false),
+});
+
 /** Query of `GET /me/export`. The zip holds the JSON document and the user's photos. */
 export const personalDataQuerySchema = z.object({
   format: z.enum(['json', 'zip']).default('json'),

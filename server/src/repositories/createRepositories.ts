@@ -26,6 +26,7 @@ import { createOneTimeCodeRepository } from './oneTimeCodes';
 import { createOverviewRepository } from './overview';
 import { createPatternRepository } from './patterns';
 import { createPeopleRepository } from './people';
+import { createPersonalDataRepository } from './personalData';
 import { createPhotoRepository } from './photos';
 import { createProjectRepository } from './projects';
 import { createQuestionnaireRepository } from './questionnaires';
@@ -64,6 +65,7 @@ export function createRepositories(database: Database, jobQueue: PgBoss) {
     overview: createOverviewRepository(database),
     patterns: createPatternRepository(database),
     people: createPeopleRepository(database),
+    personalData: createPersonalDataRepository(database),
     photos: createPhotoRepository(database),
     projects: createProjectRepository(database),
     questionnaires: createQuestionnaireRepository(database),

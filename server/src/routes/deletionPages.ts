@@ -1,9 +1,9 @@
 import { codeRequestSchema, codeVerificationSchema } from '@nabura/domain/auth';
 import { ERROR_STATUS_BY_CODE } from '@nabura/domain/errors';
 import type { ErrorCode } from '@nabura/domain/errors';
+import { deletionFormSchema } from '@nabura/domain/personalData';
 import express from 'express';
 import type { IRouter } from 'express';
-import { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../input';
@@ -13,13 +13,6 @@ import type { DeletionError } from '../pages/deletionPages';
 import { requestDeletionWithCode } from '../services/accountDeletion';
 import { sendCode } from '../services/oneTimeCodes';
 import { getReaderLanguage, sendPage } from './sendPage';
-
-/** The first step posts `email`; the second adds `code`. */
-const formSchema = z.object({
-  email: z.string().default(''),
-  code: z.string().optional(),
-  shouldDeleteContent: z.stringbool().default(false),
-});
 
 function selectFormError(errorCode: ErrorCode, hasCode: boolean): DeletionError {
   if (errorCode === 'invalid_input' || errorCode === 'sign_in_code_invalid') {
@@ -35,7 +28,7 @@ export function registerDeletionPageRoutes(router: IRouter, dependencies: Depend
 
   router.post('/delete-account', express.urlencoded(), async (request, response) => {
     const language = getReaderLanguage(request);
-    const form = parseInput(formSchema, request.body);
+    const form = parseInput(deletionFormSchema, request.body);
     const hasCode = form.code !== undefined;
 
     try {

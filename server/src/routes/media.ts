@@ -6,7 +6,8 @@ import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies';
 import { createInputError, parseInput } from '../input';
 import { receivePhotoUpload } from '../middleware/photoUpload';
-import { assertCanReadPhoto, readPhotoFile, uploadPhoto } from '../services/photos';
+import { assertFound } from '../services/assertions';
+import { canReadPhoto, readPhotoFile, uploadPhoto } from '../services/photos';
 
 export function registerMediaRoutes(router: IRouter, dependencies: Dependencies): void {
   router.post('/media', receivePhotoUpload, async (request, response) => {
@@ -22,7 +23,7 @@ export function registerMediaRoutes(router: IRouter, dependencies: Dependencies)
   router.get('/media/:key', async (request, response) => {
     const { key } = parseInput(uploadedMediaSchema, request.params);
     const { size } = parseInput(mediaQuerySchema, request.query);
-    await assertCanReadPhoto(dependencies, request.userId, key);
+    assertFound(await canReadPhoto(dependencies, request.userId, key), 'Photo');
 
     // A cache must ask before every reuse, so a photo disappears as soon as its owner is hidden.
     response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${key}-${size}"` });

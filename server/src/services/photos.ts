@@ -41,19 +41,21 @@ export async function uploadPhoto(
 }
 
 /** A photo is visible with any of its owners. Without an owner, only its uploader sees it. */
-export async function assertCanReadPhoto(
+export async function canReadPhoto(
   dependencies: Dependencies,
   userId: string,
   key: string,
-): Promise<void> {
+): Promise<boolean> {
   const photo = await dependencies.repositories.photos.findByKey(key);
-  assertFound(photo, 'Photo');
+  if (!photo) {
+    return false;
+  }
 
   const visibilities = await Promise.all(
     photo.owners.map(owner => VISIBILITY_CHECKS[owner.type](dependencies, userId, owner.id)),
   );
   const isOwnUpload = photo.owners.length === 0 && photo.uploaderId === userId;
-  assertFound(isOwnUpload || visibilities.includes(true), 'Photo');
+  return isOwnUpload || visibilities.includes(true);
 }
 
 export async function readPhotoFile(

@@ -23,6 +23,7 @@ import { createOneTimeCodeRepository } from './oneTimeCodes';
 import { createOverviewRepository } from './overview';
 import { createPatternRepository } from './patterns';
 import { createPeopleRepository } from './people';
+import { createPersonalDataRepository } from './personalData';
 import { createPhotoRepository } from './photos';
 import { createProjectRepository } from './projects';
 import { createQuestionnaireRepository } from './questionnaires';
@@ -61,6 +62,7 @@ export function createRepositories(tables) {
     overview: createOverviewRepository(tables),
     patterns: createPatternRepository(tables),
     people: createPeopleRepository(tables),
+    personalData: createPersonalDataRepository(tables),
     photos: createPhotoRepository(tables),
     projects: createProjectRepository(tables),
     questionnaires: createQuestionnaireRepository(tables),

@@ -22,7 +22,9 @@ export function createUserRepository(tables) {
     const canCreateProjects =
       tables.organiserGrants.some(matchFields({ email: row.email })) ||
       tables.memberships.some(matchFields({ userId: row.id, role: 'organiser' }));
-    return { ...row, ...toPerson(row), avatarKey: undefined, canCreateProjects };
+    const user = { ...row, ...toPerson(row), canCreateProjects };
+    delete user.avatarKey;
+    return user;
   }
 
   return {
