@@ -1,4 +1,4 @@
-import { canReactInProject } from '@nabura/domain/permissions';
+import { canJoinProject } from '@nabura/domain/permissions';
 import type { Project } from '@nabura/domain/projects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function ProjectContributionSection({ project }: { project: Project }) {
       {currentData && contributions.length === 0 && (
         <AppText color="textMuted">{t('list.emptyProject')}</AppText>
       )}
-      {canReactInProject(project) && (
+      {canJoinProject(project) && (
         <PillButton
           variant="secondary"
           icon="add"
