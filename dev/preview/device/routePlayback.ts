@@ -22,12 +22,20 @@ export async function playRoute(destination: Position, mode: TravelMode): Promis
   const { signal } = playbackController;
 
   const route = findRoute(deviceStore.getState().position, destination);
-  for (const position of sampleRoute(route, SPEED_M_PER_S_BY_MODE[mode] * STEP_DEVICE_DURATION_S)) {
+  const positions = sampleRoute(route, SPEED_M_PER_S_BY_MODE[mode] * STEP_DEVICE_DURATION_S);
+  const startTimeMs = Date.now();
+
+  for (const [index, position] of positions.entries()) {
     if (signal.aborted) {
       return;
     }
     advanceClock(STEP_DEVICE_DURATION_S * SECOND_MS);
     deviceStore.setState({ position });
-    await new Promise(resolve => window.setTimeout(resolve, STEP_REAL_DURATION_MS));
+
+    // After a slow frame, the overdue steps follow without a frame between them.
+    const delayMs = startTimeMs + (index + 1) * STEP_REAL_DURATION_MS - Date.now();
+    if (delayMs > 0) {
+      await new Promise(resolve => window.setTimeout(resolve, delayMs));
+    }
   }
 }
