@@ -14,3 +14,9 @@ export const PRIVACY_ZONE_COLLECTION: CollectionDefinition<StoredPrivacyZone> = 
   name: 'privacyZones',
   isKeptAfterSignOut: true,
 };
+
+/** Holds one record once the app has offered a zone before the account's first recording. */
+export const ZONE_OFFER_COLLECTION: CollectionDefinition<true> = {
+  name: 'privacyZoneOffer',
+  isKeptAfterSignOut: true,
+};

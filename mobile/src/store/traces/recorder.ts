@@ -36,6 +36,8 @@ const INITIAL_STATE: RecorderState = {
   recentLine: EMPTY_LINE,
 };
 
+export type Recorder = ReturnType<typeof createRecorder>;
+
 /** Turns the samples of one recording into stored points and a live line. */
 export function createRecorder(storage: RecordStorage, recordingId: string, startTimeMs: number) {
   const zones = storage.getCollection(PRIVACY_ZONE_COLLECTION);

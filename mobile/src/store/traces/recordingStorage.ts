@@ -1,6 +1,7 @@
 import type { TraceMode, TracePoint, TripAnswer } from '@nabura/domain/traces';
 
 import type { CollectionDefinition, RecordStorage } from '../../offline/recordStorage';
+import type { RandomSource } from '../../platform/system';
 import { SINGLETON_RECORD_ID } from '../accountStorage';
 
 /** A trip from the start of its recording until the user saves or discards it. */
@@ -32,6 +33,16 @@ export function findRecording(storage: RecordStorage): Recording | undefined {
 
 export function storeRecording(storage: RecordStorage, recording: Recording): Promise<void> {
   return storage.getCollection(RECORDING_COLLECTION).putRecord(SINGLETON_RECORD_ID, recording);
+}
+
+export async function createRecording(
+  storage: RecordStorage,
+  random: RandomSource,
+  mode: TraceMode,
+): Promise<Recording> {
+  const recording = { id: random.createUuid(), mode };
+  await storeRecording(storage, recording);
+  return recording;
 }
 
 export function storeChunk(storage: RecordStorage, chunk: PointChunk): Promise<void> {
