@@ -28,7 +28,11 @@ export function FeelingScale({ value, onChange }: FeelingScaleProps) {
           onPress={() => onChange(feeling)}
           style={[styles.option, feeling === value && styles.selected]}
         >
-          <FeelingFace feeling={feeling} size={30} color={feeling === value ? 'onPrimary' : 'textMuted'} />
+          <FeelingFace
+            feeling={feeling}
+            size={30}
+            color={feeling === value ? 'onPrimary' : 'textMuted'}
+          />
         </Touchable>
       ))}
     </View>

@@ -21,7 +21,11 @@ export function MonthFigures({ month, isComplete }: { month: TripMonth; isComple
 
   return (
     <SurfaceCard>
-      <FigureRow figures={isComplete ? figures : figures.map(({ label }) => ({ value: UNKNOWN_VALUE, label }))} />
+      <FigureRow
+        figures={
+          isComplete ? figures : figures.map(({ label }) => ({ value: UNKNOWN_VALUE, label }))
+        }
+      />
     </SurfaceCard>
   );
 }

@@ -28,5 +28,12 @@ export function PatternExportButton() {
   if (projects.length === 0) {
     return null;
   }
-  return <IconButton variant="plain" icon="download-outline" label={t('patterns.export')} onPress={showProjectMenu} />;
+  return (
+    <IconButton
+      variant="plain"
+      icon="download-outline"
+      label={t('patterns.export')}
+      onPress={showProjectMenu}
+    />
+  );
 }

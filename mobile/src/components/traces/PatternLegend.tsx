@@ -33,7 +33,9 @@ export function PatternLegend({ view, cells, hasOwnTrips }: PatternLegendProps) 
   const colors = patternPalette[view];
   const endLabels =
     view === 'heat'
-      ? [PATTERN_MIN_PERSON_COUNT, getHeatScaleCount(cells)].map(count => t('patterns.personCount', { count }))
+      ? [PATTERN_MIN_PERSON_COUNT, getHeatScaleCount(cells)].map(count =>
+          t('patterns.personCount', { count }),
+        )
       : [t('feelings.1'), t('feelings.5')];
 
   return (
@@ -46,7 +48,12 @@ export function PatternLegend({ view, cells, hasOwnTrips }: PatternLegendProps) 
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height={SCALE_HEIGHT} rx={SCALE_HEIGHT / 2} fill={`url(#${view}-scale)`} />
+        <Rect
+          width="100%"
+          height={SCALE_HEIGHT}
+          rx={SCALE_HEIGHT / 2}
+          fill={`url(#${view}-scale)`}
+        />
       </Svg>
       <View style={styles.row}>
         {endLabels.map(label => (
@@ -73,7 +80,12 @@ export function PatternLegend({ view, cells, hasOwnTrips }: PatternLegendProps) 
 
 const useStyles = createStyleHook(({ colors }) => ({
   legend: { gap: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   ownTripSwatch: { width: spacing.lg, height: 2, backgroundColor: colors.text },
   unansweredSwatch: {

@@ -32,9 +32,21 @@ export function PatternSummary({ patterns, view, hasOwnTrips }: PatternSummaryPr
         </Skeleton>
       );
     case 'tooWide':
-      return <Banner icon="search-outline" title={t('patterns.zoomTitle')} message={t('patterns.zoomMessage')} />;
+      return (
+        <Banner
+          icon="search-outline"
+          title={t('patterns.zoomTitle')}
+          message={t('patterns.zoomMessage')}
+        />
+      );
     case 'empty':
-      return <Banner icon="people-outline" title={t('patterns.emptyTitle')} message={t('patterns.emptyMessage')} />;
+      return (
+        <Banner
+          icon="people-outline"
+          title={t('patterns.emptyTitle')}
+          message={t('patterns.emptyMessage')}
+        />
+      );
     case 'error':
       return isOnline ? (
         <Banner

@@ -28,7 +28,9 @@ function LegendRow({ part, distanceM }: { part: keyof TripLine; distanceM: numbe
         <Path d="M3 11 H21" strokeLinecap="round" {...strokeProps} />
       </Svg>
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{joinFacts(t(`sharing.${part}`), formatDistance(distanceM))}</AppText>
+        <AppText variant="bodyStrong">
+          {joinFacts(t(`sharing.${part}`), formatDistance(distanceM))}
+        </AppText>
         <AppText variant="secondary" color="textMuted">
           {t(`sharing.${part}Message`)}
         </AppText>

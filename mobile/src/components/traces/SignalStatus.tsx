@@ -21,7 +21,10 @@ export function SignalStatus({ signal, mode }: { signal: SignalState; mode: Trac
   const { t } = useTranslation(['traces', 'common']);
   const styles = useStyles();
   const { system } = usePlatform();
-  const settingsAction = { label: t('common:actions.openSettings'), onPress: system.openAppSettings };
+  const settingsAction = {
+    label: t('common:actions.openSettings'),
+    onPress: system.openAppSettings,
+  };
 
   if (signal === 'good') {
     return (

@@ -31,7 +31,11 @@ export function StartButtons() {
           />
         ))}
       </View>
-      {isRefused && <LocationPermissionBanner action={{ label: t('start.allow'), onPress: requestPermission }} />}
+      {isRefused && (
+        <LocationPermissionBanner
+          action={{ label: t('start.allow'), onPress: requestPermission }}
+        />
+      )}
     </View>
   );
 }

@@ -49,13 +49,19 @@ export function TripCard({ trip }: { trip: Trip }) {
         trailing={
           feeling && (
             <View role="img" aria-label={t(`feelings.${feeling}`)}>
-              <FeelingFace feeling={feeling} size={26} color={feeling > NEUTRAL_FEELING ? 'link' : 'textMuted'} />
+              <FeelingFace
+                feeling={feeling}
+                size={26}
+                color={feeling > NEUTRAL_FEELING ? 'link' : 'textMuted'}
+              />
             </View>
           )
         }
         onPress={() => navigation.navigate('TraceDetail', { traceId: trip.id })}
       />
-      {isDeviceOnly && <Badge tone="neutral" icon="phone-portrait-outline" label={t('sharing.deviceOnly')} />}
+      {isDeviceOnly && (
+        <Badge tone="neutral" icon="phone-portrait-outline" label={t('sharing.deviceOnly')} />
+      )}
       {upload && !isDeviceOnly && <DeliveryStatus item={upload} />}
     </SurfaceCard>
   );

@@ -64,7 +64,13 @@ export function TripForm({ recording, points, totals, notice }: TripFormProps) {
 
   return (
     <FormContent
-      footer={<PillButton label={t('questions.save')} isLoading={isSaving} onPress={() => submitTrip(true)} />}
+      footer={
+        <PillButton
+          label={t('questions.save')}
+          isLoading={isSaving}
+          onPress={() => submitTrip(true)}
+        />
+      }
     >
       {notice}
       <SharingCard line={line} totalDistanceM={totals.distanceM} mapHeight={190} />
@@ -79,7 +85,12 @@ export function TripForm({ recording, points, totals, notice }: TripFormProps) {
       )}
       <TripAnswerFields control={control} isDeviceOnly={isDeviceOnly} />
       {!hasAnswers && (
-        <PillButton variant="text" isCompact label={t('questions.skip')} onPress={() => submitTrip(false)} />
+        <PillButton
+          variant="text"
+          isCompact
+          label={t('questions.skip')}
+          onPress={() => submitTrip(false)}
+        />
       )}
     </FormContent>
   );

@@ -52,10 +52,22 @@ export function TripMenuButton({ trip }: { trip: TripDetail }) {
           description: t('detail.exportHint'),
           onPress: exportGpx,
         },
-        { icon: 'trash-outline', label: t('detail.delete'), isDestructive: true, onPress: confirmDeletion },
+        {
+          icon: 'trash-outline',
+          label: t('detail.delete'),
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
       ],
     });
   }
 
-  return <IconButton variant="plain" icon="ellipsis-horizontal" label={t('common:actions.more')} onPress={showActions} />;
+  return (
+    <IconButton
+      variant="plain"
+      icon="ellipsis-horizontal"
+      label={t('common:actions.more')}
+      onPress={showActions}
+    />
+  );
 }

@@ -26,7 +26,13 @@ function calculateZoom(center: Position, radiusM: number): number {
   return Math.log2((MAP_HEIGHT - spacing.sm) / convertToPointsAtZoomZero(extentM, center.lat));
 }
 
-export function ZoneCenterField({ center, radiusM, offset, error, onChange }: ZoneCenterFieldProps) {
+export function ZoneCenterField({
+  center,
+  radiusM,
+  offset,
+  error,
+  onChange,
+}: ZoneCenterFieldProps) {
   const theme = useTheme();
   const overlay = useMemo(
     () => createPrivacyZoneSource(center ? [{ center, radiusM, offset }] : [], theme),

@@ -41,8 +41,23 @@ export function createHeatSource(cells: PatternCollection): MapSource {
     'heatmap-radius': scaleWithZoom(HEAT_RADIUS_M, cells),
     'heatmap-intensity': 1.6,
     'heatmap-opacity': 0.85,
-    'heatmap-weight': interpolateLinearly(['get', 'personCount'], [[PATTERN_MIN_PERSON_COUNT, 0.3], [getHeatScaleCount(cells), 1]]),
-    'heatmap-color': interpolateLinearly(['heatmap-density'], [[0.08, patternPalette.heatEdge], [0.24, lowColor], [0.38, lowColor], [0.62, middleColor], [0.95, highColor]]),
+    'heatmap-weight': interpolateLinearly(
+      ['get', 'personCount'],
+      [
+        [PATTERN_MIN_PERSON_COUNT, 0.3],
+        [getHeatScaleCount(cells), 1],
+      ],
+    ),
+    'heatmap-color': interpolateLinearly(
+      ['heatmap-density'],
+      [
+        [0.08, patternPalette.heatEdge],
+        [0.24, lowColor],
+        [0.38, lowColor],
+        [0.62, middleColor],
+        [0.95, highColor],
+      ],
+    ),
   };
   return { id: 'heat', data: cells, layers: [{ id: 'heat', type: 'heatmap', paint }] };
 }

@@ -11,7 +11,7 @@ import { useGetPatternsQuery } from '../../store/patternsApi';
 /** In a wider view a cell is about one pixel. */
 const MAX_VIEW_SPAN_DEGREES = 0.2;
 
-const NO_CELLS: PatternCollection = { type: 'FeatureCollection', features: [] };
+export const NO_CELLS: PatternCollection = { type: 'FeatureCollection', features: [] };
 
 export interface Patterns {
   status: 'loading' | 'tooWide' | 'error' | 'empty' | 'ready';
@@ -25,7 +25,9 @@ export interface Patterns {
 export function usePatterns(bounds: BoundingBox | null, mode?: TraceMode): Patterns {
   const isTooWide = bounds !== null && measureSpanDegrees(bounds) > MAX_VIEW_SPAN_DEGREES;
   const query = bounds && !isTooWide ? { bbox: widenBoundingBox(bounds), mode } : null;
-  const { currentData, data, error, isError, isFetching, refetch } = useGetPatternsQuery(query ?? skipToken);
+  const { currentData, data, error, isError, isFetching, refetch } = useGetPatternsQuery(
+    query ?? skipToken,
+  );
 
   function getStatus(): Patterns['status'] {
     if (isTooWide) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
 import { createZoneOffset, privacyZoneInputSchema } from '../../location/privacyZones';
+import type { PrivacyZoneInput } from '../../location/privacyZones';
 import { usePosition } from '../useLocation';
 import { useSchemaResolver } from '../useSchemaResolver';
 import { usePrivacyZones } from './usePrivacyZones';
@@ -28,7 +29,7 @@ export function usePrivacyZoneForm(zoneId: string | undefined) {
       },
   );
 
-  const form = useForm({
+  const form = useForm<PrivacyZoneInput>({
     resolver: useSchemaResolver(privacyZoneInputSchema, { center: t('common:location.placePin') }),
     defaultValues: { label, center, radiusM },
   });

@@ -10,7 +10,9 @@ import type { StopReason } from '../../store/traces/recorderConnection';
 export function useRecorder(recordingId: string) {
   const platform = usePlatform();
   const { locationTracker, storage } = useAccount();
-  const [recorder] = useState(() => createRecorder(storage, recordingId, platform.clock.getTimeMs()));
+  const [recorder] = useState(() =>
+    createRecorder(storage, recordingId, platform.clock.getTimeMs()),
+  );
   const [stopReason, setStopReason] = useState<StopReason | null>(null);
   const state = useSyncExternalStore(recorder.subscribe, recorder.getState);
 

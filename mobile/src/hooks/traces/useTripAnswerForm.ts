@@ -1,4 +1,5 @@
 import { tripAnswerSchema } from '@nabura/domain/traces';
+import type { TripAnswer } from '@nabura/domain/traces';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ export function useTripAnswerForm(recording: Recording) {
   const { crashReporter } = usePlatform();
   const { storage } = useAccount();
 
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, handleSubmit, subscribe } = useForm<TripAnswer>({
     resolver: useSchemaResolver(tripAnswerSchema, {
       purpose: t('questions.purposeRequired'),
       feeling: t('questions.feelingRequired'),

@@ -23,7 +23,12 @@ export function useTripDetail(id: string): QueryState<TripDetail> {
   const upload = useOutboxItem(traceUploadKind, id)?.payload;
   const localTrip = useStoredRecord(LOCAL_TRIP_COLLECTION, id);
   const isLocal = upload !== undefined || localTrip?.isDeviceOnly === true;
-  const { currentData: uploadedTrace, error, isError, refetch } = useGetTraceQuery(id, { skip: isLocal });
+  const {
+    currentData: uploadedTrace,
+    error,
+    isError,
+    refetch,
+  } = useGetTraceQuery(id, { skip: isLocal });
 
   const currentData = useMemo(() => {
     if (localTrip?.isDeviceOnly) {

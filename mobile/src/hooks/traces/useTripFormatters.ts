@@ -29,13 +29,19 @@ export function useTripFormatters() {
   const { clock } = usePlatform();
   const { formatDate } = useFormatters();
 
-  function formatTripTitle({ mode, tripAnswer }: Pick<TraceSummary, 'mode' | 'tripAnswer'>): string {
+  function formatTripTitle({
+    mode,
+    tripAnswer,
+  }: Pick<TraceSummary, 'mode' | 'tripAnswer'>): string {
     return t(`titles.${mode}.${tripAnswer?.purpose ?? 'other'}`);
   }
 
   function formatTripDay(timestamp: string): string {
     const dayCount = differenceInCalendarDays(clock.getTimeMs(), timestamp);
-    return [t('history.today'), t('history.yesterday')][dayCount] ?? formatDate(timestamp, { year: undefined });
+    return (
+      [t('history.today'), t('history.yesterday')][dayCount] ??
+      formatDate(timestamp, { year: undefined })
+    );
   }
 
   function formatDuration(durationMs: number): string {

@@ -13,7 +13,12 @@ import { BaseMap } from '../../components/map/BaseMap';
 import { MODE_ICONS } from '../../components/traces/appearances';
 import { MapPanel, PANEL_OVERLAP } from '../../components/traces/MapPanel';
 import { PatternExportButton } from '../../components/traces/PatternExportButton';
-import { createFeelingSource, createHeatSource, createOwnTripSource, PATTERN_VIEWS } from '../../components/traces/patternSources';
+import {
+  createFeelingSource,
+  createHeatSource,
+  createOwnTripSource,
+  PATTERN_VIEWS,
+} from '../../components/traces/patternSources';
 import type { PatternView } from '../../components/traces/patternSources';
 import { PatternSummary } from '../../components/traces/PatternSummary';
 import { usePatternMap } from '../../hooks/traces/usePatternMap';
@@ -68,12 +73,27 @@ export function PatternsScreen({ route }: ScreenProps<'Patterns'>) {
           attributionBottomInset={PANEL_OVERLAP}
         />
         <View style={styles.filters}>
-          <ChipGroup isFloating label={t('modes.label')} options={modeOptions} value={mode} onChange={setMode} />
+          <ChipGroup
+            isFloating
+            label={t('modes.label')}
+            options={modeOptions}
+            value={mode}
+            onChange={setMode}
+          />
         </View>
       </View>
       <MapPanel style={styles.panel}>
-        <SegmentedControl label={t('patterns.view')} options={viewOptions} value={view} onChange={setView} />
-        <PatternSummary patterns={patterns} view={view} hasOwnTrips={ownTripSource.data.features.length > 0} />
+        <SegmentedControl
+          label={t('patterns.view')}
+          options={viewOptions}
+          value={view}
+          onChange={setView}
+        />
+        <PatternSummary
+          patterns={patterns}
+          view={view}
+          hasOwnTrips={ownTripSource.data.features.length > 0}
+        />
       </MapPanel>
     </Screen>
   );

@@ -43,7 +43,10 @@ export function PrivacyZoneFormScreen({ navigation, route }: ScreenProps<'Privac
       allowRemoval();
 
       if (recordingMode) {
-        navigation.replace('Recording', await createRecording(account.storage, random, recordingMode));
+        navigation.replace(
+          'Recording',
+          await createRecording(account.storage, random, recordingMode),
+        );
       } else {
         showToast(t('zones.saved'));
         navigation.goBack();
@@ -68,7 +71,14 @@ export function PrivacyZoneFormScreen({ navigation, route }: ScreenProps<'Privac
   return (
     <Screen>
       <ScreenHeader isModal title={t(zoneId ? 'zones.editTitle' : 'zones.newTitle')}>
-        {!!zoneId && <IconButton variant="plain" icon="trash-outline" label={t('zones.delete')} onPress={deleteZone} />}
+        {!!zoneId && (
+          <IconButton
+            variant="plain"
+            icon="trash-outline"
+            label={t('zones.delete')}
+            onPress={deleteZone}
+          />
+        )}
       </ScreenHeader>
       <FormContent
         footer={

@@ -21,14 +21,22 @@ export function PrivacyZoneListScreen({ navigation }: ScreenProps<'PrivacyZones'
   const { formatDistance } = useFormatters();
   const zones = usePrivacyZones();
   const sortedZones = [...zones].sort((first, second) => first.label.localeCompare(second.label));
-  const addAction = { label: t('zones.add'), onPress: () => navigation.navigate('PrivacyZoneForm') };
+  const addAction = {
+    label: t('zones.add'),
+    onPress: () => navigation.navigate('PrivacyZoneForm'),
+  };
 
   return (
     <Screen>
       <ScreenHeader title={t('zones.title')} />
       {zones.length === 0 ? (
         <ScrollContent>
-          <EmptyView {...PRIVACY_ZONE_PIN} title={t('start.offerTitle')} message={t('start.offerMessage')} action={addAction} />
+          <EmptyView
+            {...PRIVACY_ZONE_PIN}
+            title={t('start.offerTitle')}
+            message={t('start.offerMessage')}
+            action={addAction}
+          />
         </ScrollContent>
       ) : (
         <>

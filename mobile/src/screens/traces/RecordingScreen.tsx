@@ -42,7 +42,11 @@ export function RecordingScreen({ navigation, route }: ScreenProps<'Recording'>)
 
   return (
     <Screen>
-      <RecordingMap earlierLine={state.earlierLine} recentLine={state.recentLine} lastPoint={state.lastPoint} />
+      <RecordingMap
+        earlierLine={state.earlierLine}
+        recentLine={state.recentLine}
+        lastPoint={state.lastPoint}
+      />
       <Banner tone="warning" title={t('recording.banner')} style={[styles.banner, { top }]} />
       <RecordingPanel mode={route.params.mode} state={state} onStop={stopRecording} />
     </Screen>

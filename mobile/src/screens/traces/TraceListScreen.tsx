@@ -21,8 +21,7 @@ import type { Trip, TripMonth } from '../../store/traces/tripHistory';
 import { spacing } from '../../styles/tokens';
 
 type HistoryRow =
-  | { id: string; type: 'month'; month: TripMonth }
-  | { id: string; type: 'trip'; trip: Trip };
+  { id: string; type: 'month'; month: TripMonth } | { id: string; type: 'trip'; trip: Trip };
 
 const NO_PAGES = { pages: [], pageParams: [] };
 
@@ -48,7 +47,11 @@ export function TraceListScreen() {
   return (
     <Screen>
       <TabHeader title={t('common:tabs.Traces')}>
-        <IconButton icon={PRIVACY_ZONE_PIN.icon} label={t('zones.title')} onPress={() => navigation.navigate('PrivacyZones')} />
+        <IconButton
+          icon={PRIVACY_ZONE_PIN.icon}
+          label={t('zones.title')}
+          onPress={() => navigation.navigate('PrivacyZones')}
+        />
       </TabHeader>
       <PagedList
         // `rows` already holds the fetched traces, so the query only supplies its state.
@@ -65,7 +68,13 @@ export function TraceListScreen() {
             <Section title={t('history.title')} />
           </View>
         }
-        emptyView={<EmptyView icon={MODE_ICONS.walk} title={t('history.emptyTitle')} message={t('history.emptyMessage')} />}
+        emptyView={
+          <EmptyView
+            icon={MODE_ICONS.walk}
+            title={t('history.emptyTitle')}
+            message={t('history.emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

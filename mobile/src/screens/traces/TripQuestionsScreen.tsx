@@ -12,7 +12,11 @@ import { usePlatform } from '../../context/PlatformContext';
 import { measureTrip, meetsMinimums } from '../../location/tripTotals';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import type { RecordStorage } from '../../offline/recordStorage';
-import { findRecording, readRecordedPoints, removeRecording } from '../../store/traces/recordingStorage';
+import {
+  findRecording,
+  readRecordedPoints,
+  removeRecording,
+} from '../../store/traces/recordingStorage';
 
 function readStoppedTrip(storage: RecordStorage) {
   const recording = findRecording(storage);
@@ -36,7 +40,9 @@ export function TripQuestionsScreen({ route }: ScreenProps<'TripQuestions'>) {
     }
   }, [isSavable, storage, crashReporter]);
 
-  const notice = stopReason !== 'user' && <Banner tone="warning" title={t(`stopReasons.${stopReason}`)} />;
+  const notice = stopReason !== 'user' && (
+    <Banner tone="warning" title={t(`stopReasons.${stopReason}`)} />
+  );
 
   return (
     <Screen>

@@ -18,6 +18,7 @@ export interface TraceUpload {
 export const traceUploadKind: OutboxKind<TraceUpload> = {
   name: 'trace',
   category: 'trace',
+  getDeletionPath: item => `/traces/${item.id}`,
 
   async sendPayload({ trace, totals }, context) {
     const { dispatch, storage } = context;
