@@ -113,7 +113,7 @@ describeBothStores('contribution lists', server => {
     test('returns three, the best title match first', async () => {
       const { member, center, postContribution } = await createIsolatedProject(server);
       const bestMatch = await postContribution({ title: 'More bicycle racks' });
-      await createMany(3, () => postContribution());
+      await createMany(3, () => postContribution({ title: 'A wider bicycle lane' }));
 
       const ids = await readSimilarIds(member, center);
 
@@ -122,11 +122,26 @@ describeBothStores('contribution lists', server => {
 
     test('keeps to the type and to 100 m', async () => {
       const { member, center, postContribution } = await createIsolatedProject(server);
-      const ideaAt99M = await postContribution({ lat: center.lat + 0.00089 });
-      await postContribution({ lat: center.lat + 0.0007, lng: center.lng + 0.001 });
-      await postContribution({ type: 'report' });
+      const title = 'Bicycle racks';
+      const ideaAt99M = await postContribution({ title, lat: center.lat + 0.00089 });
+      await postContribution({ title, lat: center.lat + 0.0007, lng: center.lng + 0.001 });
+      await postContribution({ title, type: 'report' });
 
       expect(await readSimilarIds(member, center)).toEqual([ideaAt99M.id]);
+    });
+
+    test.each([
+      ['Losse stoeptegels', 'Tégel ligt los', 1],
+      ['Gat in weg', 'Diep gat', 1],
+      ['More trees in the street', 'More light in the tunnel', 0],
+      ['Bicycle racks', '???', 0],
+    ])('with %j stored, %j gives %i', async (storedTitle, title, expectedCount) => {
+      const { member, center, postContribution } = await createIsolatedProject(server);
+      await postContribution({ title: storedTitle });
+
+      const query = { ...center, type: 'idea', title };
+
+      expect(await readAllIds(member, '/contributions/similar', query)).toHaveLength(expectedCount);
     });
   });
 

@@ -26,11 +26,28 @@ import { matchOptionalValue } from './optionalFilter';
  * A box with fewer contributions is read and sorted. For a fuller box it is faster to scan all
  * contributions from the most liked down, because matches are then frequent.
  */
-const MAX_SORTED_PIN_COUNT = 2000;
+const MAX_SORTED_PIN_COUNT = 500;
+
+/**
+ * A search reads this many of the newest texts first. A common word fills the page there, and a
+ * rarer one has few enough matches to fetch them all through the trigram index.
+ */
+const SCANNED_TEXT_COUNT = 5000;
 
 /** The trigram index finds a word of 1 or 2 characters only at the start of a word. */
 function buildLikePattern(word: string): string {
   return word.length < 3 ? `% ${word}%` : `%${word}%`;
+}
+
+/** Selects the page after the cursor `$2`, `$3`. Sorting first limits the look-ups to that page. */
+function selectListedPage(matches: string): string {
+  return `
+    SELECT id FROM (
+      SELECT * FROM ${matches} WHERE (created_at, id) < ($2, $3)
+      ORDER BY created_at DESC, id DESC OFFSET 0
+    ) AS matches
+    WHERE (SELECT ${IS_LISTED} FROM contributions WHERE id = matches.id)
+    ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
 }
 
 export function createContributionSearchRepository(database: Database) {
@@ -60,8 +77,12 @@ export function createContributionSearchRepository(database: Database) {
       );
     },
 
-    /** Best title match first. */
-    listSimilar(userId: string, query: SimilarContributionQuery): Promise<ContributionSummary[]> {
+    /** Lists those whose title contains one of `fragments`, the best title match first. */
+    listSimilar(
+      userId: string,
+      query: SimilarContributionQuery,
+      fragments: string[],
+    ): Promise<ContributionSummary[]> {
       const boundingBox = getCircleBoundingBox(query, SIMILAR_CONTRIBUTION_RADIUS_M);
       return queryJsonRows(
         database,
@@ -69,12 +90,15 @@ export function createContributionSearchRepository(database: Database) {
            SELECT id, similarity(normalize_search_text(title), normalize_search_text($8)) AS score
            FROM (${selectPinsInBox(query.type)}) AS pins JOIN contributions USING (id)
            WHERE ${matchCircle('$6', '$7', SIMILAR_CONTRIBUTION_RADIUS_M)}
+             AND normalize_search_text(title) LIKE ANY (
+               ARRAY(SELECT '%' || normalize_search_text(unnest($9::text[])) || '%')
+             )
            ORDER BY score DESC, ${NEWEST_FIRST}
            LIMIT ${SIMILAR_CONTRIBUTION_COUNT}
          )
          SELECT ${SUMMARY_COLUMNS} FROM matches JOIN contributions USING (id) ${AUTHOR_JOIN}
          ORDER BY score DESC, ${NEWEST_FIRST}`,
-        [userId, ...boundingBox, query.lat, query.lng, query.title],
+        [userId, ...boundingBox, query.lat, query.lng, query.title, fragments],
       );
     },
 
@@ -89,18 +113,33 @@ export function createContributionSearchRepository(database: Database) {
     ): Promise<ContributionSummary[]> {
       const { time, id } = cursor ?? AFTER_NEWEST;
       const conditions = words.map(
-        (_word, index) => `search_text LIKE normalize_search_text($${index + 4})`,
+        (_word, index) => `search_text LIKE (SELECT normalize_search_text($${index + 4}))`,
       );
+      const hasAllWords = conditions.join(' AND ');
 
       return queryJsonRows(
         database,
-        `WITH ${EXCLUSIONS}
-         SELECT ${SUMMARY_COLUMNS}
-         FROM contribution_search_texts AS texts JOIN contributions USING (id) ${AUTHOR_JOIN}
-         WHERE ${conditions.join(' AND ')} AND (texts.created_at, texts.id) < ($2, $3)
-           AND ${IS_LISTED}
-         ORDER BY texts.created_at DESC, texts.id DESC
-         LIMIT ${PAGE_QUERY_LIMIT}`,
+        `WITH ${EXCLUSIONS},
+           newest_matches AS (
+             SELECT id, created_at FROM (
+               SELECT * FROM contribution_search_texts WHERE (created_at, id) < ($2, $3)
+               ORDER BY created_at DESC, id DESC LIMIT ${SCANNED_TEXT_COUNT}
+             ) AS newest_texts
+             WHERE ${hasAllWords}
+           ),
+           all_matches AS MATERIALIZED (
+             SELECT id, created_at FROM contribution_search_texts WHERE ${hasAllWords}
+           ),
+           newest_page AS (${selectListedPage('newest_matches')}),
+           overflow AS (SELECT FROM newest_page OFFSET ${PAGE_QUERY_LIMIT - 1}),
+           page AS (
+             SELECT id FROM newest_page WHERE EXISTS (TABLE overflow)
+             UNION ALL
+             SELECT id FROM (${selectListedPage('all_matches')}) AS indexed_page
+             WHERE NOT EXISTS (TABLE overflow)
+           )
+         SELECT ${SUMMARY_COLUMNS} FROM page JOIN contributions USING (id) ${AUTHOR_JOIN}
+         ORDER BY ${NEWEST_FIRST}`,
         [userId, time, id, ...words.map(buildLikePattern)],
       );
     },

@@ -38,8 +38,8 @@ const IS_NEARBY = `lng BETWEEN $7 AND $9 AND lat BETWEEN $8 AND $10
   AND ${matchCircle('$5', '$6', NEARBY_RADIUS_M)}`;
 
 const HAS_NEARBY_ZONE = `(
-  SELECT zone && ST_MakeEnvelope($7, $8, $9, $10, 4326)
-    AND ST_DWithin(zone::geography, ST_Point($6, $5)::geography, ${NEARBY_RADIUS_M})
+  SELECT simplified_zone && ST_MakeEnvelope($7, $8, $9, $10, 4326)
+    AND ST_DWithin(simplified_zone::geography, ST_Point($6, $5)::geography, ${NEARBY_RADIUS_M})
   FROM projects WHERE id = project_id
 )`;
 

@@ -44,8 +44,14 @@ const CLUSTERS = `
   GROUP BY floor(x * $7 / resolution), floor(y * $7 / resolution)
   HAVING sum(count) > 0`;
 
+/** For a zone under 200 pixels wide, the stored simplification has all the detail that shows. */
+const ZONE_SOURCE = `CASE
+  WHEN ST_XMax(simplified_zone) - ST_XMin(simplified_zone) < 200 * $8::float THEN simplified_zone
+  ELSE zone
+END`;
+
 const ZONES = `
-  SELECT id, title, ST_AsGeoJSON(ST_Simplify(zone, $8, true), 6)::json AS zone
+  SELECT id, title, ST_AsGeoJSON(ST_Simplify(${ZONE_SOURCE}, $8, true), 6)::json AS zone
   FROM projects
   WHERE zone && ST_MakeEnvelope($2, $3, $4, $5, 4326)
     AND id <> ALL ((SELECT project_ids FROM exclusions)::uuid[])

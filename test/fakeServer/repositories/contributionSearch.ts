@@ -11,7 +11,7 @@ import { getRankCursor, listSummaries } from './contributionRows';
 
 /** Stands in for trigram similarity. */
 function countSharedWords(left, right) {
-  const words = normalizeSearchText(left).split(' ');
+  const words = normalizeSearchText(left).split(' ').filter(Boolean);
   return words.filter(word => normalizeSearchText(right).includes(word)).length;
 }
 
@@ -23,9 +23,11 @@ export function createContributionSearchRepository(tables) {
       return selectPage(rows, getRankCursor, null).slice(0, POPULAR_CONTRIBUTION_COUNT);
     },
 
-    async listSimilar(userId, query) {
+    async listSimilar(userId, query, fragments) {
       const isMatch = row =>
-        row.type === query.type && measureDistanceM(row, query) <= SIMILAR_CONTRIBUTION_RADIUS_M;
+        row.type === query.type &&
+        measureDistanceM(row, query) <= SIMILAR_CONTRIBUTION_RADIUS_M &&
+        countSharedWords(fragments.join(' '), row.title) > 0;
       const getSortKey = row => ({
         score: countSharedWords(query.title, row.title),
         ...getCreationCursor(row),
