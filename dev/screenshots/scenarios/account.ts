@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@nabura/domain/time';
+
 import { PEOPLE } from '../../seed/people';
 import { getSeedId } from '../../seed/seedIds';
 import type { Scenario } from '../scenario';
@@ -50,7 +52,7 @@ export const scenarios: Scenario[] = [
       await openLink('nabura://me');
       await capture('Me, loading and error');
 
-      for (const path of ['/me/contributions', '/me/discussions', '/events', '/challenges']) {
+      for (const path of ['/me/contributions', '/me/discussions', '/me/events', '/me/challenges']) {
         await stubEmptyList(path);
       }
       await phone.launchApp();
@@ -61,7 +63,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'Support and sign-out',
     login: 'resident',
-    run: async ({ t, capture, failRequests, fillField, openLink, setDeviceState, tapControl }) => {
+    run: async phone => {
+      const { t, capture, failRequests, fillField, openLink, setDeviceState, tapControl } = phone;
+
       await openLink('nabura://me');
       await tapControl(t('settings:title'));
       await tapControl(t('settings:support.title'));
@@ -70,6 +74,8 @@ export const scenarios: Scenario[] = [
       await setDeviceState({ isOnline: false });
       await fillField(t('settings:support.body'), 'How do I start a project for our street?');
       await tapControl(t('actions.send'));
+      await phone.waitForText(t('delivery.queued'));
+      await phone.advanceClock(5 * SECOND_MS);
       await tapControl(t('settings:signOut.label'));
       await capture('Sign out with an unsent item');
 

@@ -32,25 +32,26 @@ export function ProfileCard() {
           <StreetDrawing crop="wide" />
         </View>
       </View>
-      <View style={styles.editButton}>
-        <IconButton
-          variant="floating"
-          icon="create-outline"
-          label={t('edit')}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      </View>
       <View style={styles.content}>
         <View style={styles.avatar}>
           <Avatar person={user} size={AVATAR_SIZE} />
         </View>
-        <AppText variant="heading">{user.displayName}</AppText>
-        <AppText variant="secondary" color="textMuted">
-          {joinFacts(
-            t('memberSince', { month }),
-            projectCount > 0 && t('projectCount', { count: projectCount }),
-          )}
-        </AppText>
+        <View style={styles.identity}>
+          <View style={styles.text}>
+            <AppText variant="heading">{user.displayName}</AppText>
+            <AppText variant="secondary" color="textMuted">
+              {joinFacts(
+                t('memberSince', { month }),
+                projectCount > 0 && t('projectCount', { count: projectCount }),
+              )}
+            </AppText>
+          </View>
+          <IconButton
+            icon="create-outline"
+            label={t('edit')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </View>
       </View>
     </SurfaceCard>
   );
@@ -58,9 +59,10 @@ export function ProfileCard() {
 
 const useStyles = createStyleHook(({ colors }) => ({
   // The drawing is taller than the cover, which therefore shows the sky and the gables.
-  cover: { width: '100%', aspectRatio: 3.2, overflow: 'hidden' },
+  cover: { width: '100%', aspectRatio: 3.3, overflow: 'hidden' },
   drawing: { position: 'absolute', width: '100%', aspectRatio: 1.73 },
-  editButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  text: { flex: 1, gap: 2 },
   content: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   avatar: {
     alignSelf: 'flex-start',

@@ -19,7 +19,7 @@ export function useDeleteAccount() {
   const [confirmDeletion] = useAsyncAction(async (request: DeletionRequest) => {
     const isConfirmed = await askConfirmation({
       title: t('deletion.confirmTitle'),
-      message: t('deletion.confirmMessage'),
+      message: t(`deletion.${request.shouldDeleteContent ? 'confirmErasing' : 'confirmRetaining'}`),
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });

@@ -10,9 +10,9 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { BacklogRow } from '../../components/overview/BacklogRow';
 import { IdeaStatistics } from '../../components/overview/IdeaStatistics';
+import { OverviewSkeleton } from '../../components/overview/OverviewSkeleton';
 import { WeeklyActivityChart } from '../../components/overview/WeeklyActivityChart';
 import { QueryView } from '../../components/states/QueryView';
-import { ListSkeleton } from '../../components/states/Skeletons';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -34,7 +34,7 @@ export function ProjectOverviewScreen({ route, navigation }: ScreenProps<'Projec
   return (
     <Screen>
       <ScreenHeader title={t('overview.title')} />
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <QueryView query={query} skeleton={<OverviewSkeleton />}>
         {overview => (
           <ScrollContent refreshControl={refreshControl}>
             {project && <AppText variant="heading">{project.title}</AppText>}

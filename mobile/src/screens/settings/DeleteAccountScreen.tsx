@@ -31,19 +31,17 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
   const [shouldDeleteContent, setShouldDeleteContent] = useState(false);
   const { confirmDeletion, isDeleting } = useDeleteAccount();
-  const organisedProjects = useJoinedProjects()?.filter(canEditProject) ?? [];
+  const organisedProjectCount = useJoinedProjects()?.filter(canEditProject).length ?? 0;
 
   return (
     <Screen>
       <ScreenHeader title={t('deletion.title')} />
       <ScrollContent>
         <AppText color="textMuted">{t('deletion.introduction')}</AppText>
-        {organisedProjects.length > 0 && (
+        {organisedProjectCount > 0 && (
           <Banner
             tone="warning"
-            title={t('deletion.organiserTitle', {
-              projects: organisedProjects.map(project => project.title).join(', '),
-            })}
+            title={t('deletion.organiserTitle', { count: organisedProjectCount })}
             message={t('deletion.organiserMessage')}
           />
         )}

@@ -34,6 +34,7 @@ export const moderation = {
     audience:
       'Projektleitung und Support sehen sich das an. Weder die Projektleitung noch die betroffene Person sieht deinen Namen.',
     sent: 'Danke für deinen Hinweis',
+    notePlaceholder: 'Es hilft zu wissen, was passiert ist',
   },
   block: {
     title: 'Blockierte Personen',

@@ -86,13 +86,17 @@ export const settings = {
     erasedContent:
       'Keiner deiner Beiträge und Kommentare. Sie verschwinden sofort, mit ihren Fotos.',
     includeContent: 'Auch meine Beiträge und Kommentare löschen',
-    organiserTitle: 'Du leitest {{projects}}',
     organiserMessage:
       'Projekte und ihre Veranstaltungen bleiben, aber ohne Projektleitung wird ein Projekt geschlossen. Ernenne vorher eine weitere Person.',
     confirmTitle: 'Dein Konto endgültig löschen?',
-    confirmMessage: 'Du wirst überall abgemeldet. Das lässt sich nicht rückgängig machen.',
     confirm: 'Endgültig löschen',
     done: 'Dein Konto ist geschlossen. Danke fürs Mitmachen.',
+    organiserTitle_one: 'Du leitest {{count}} Projekt',
+    organiserTitle_other: 'Du leitest {{count}} Projekte',
+    confirmRetaining:
+      'Dein Profil und deine persönlichen Daten werden gelöscht. Deine Beiträge und Kommentare bleiben, ohne deinen Namen. Das lässt sich nicht rückgängig machen.',
+    confirmErasing:
+      'Dein Profil, deine persönlichen Daten, Beiträge und Kommentare werden alle gelöscht. Das lässt sich nicht rückgängig machen.',
   },
   about: {
     title: 'Über Nabura',

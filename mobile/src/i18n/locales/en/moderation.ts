@@ -34,6 +34,7 @@ export const moderation = {
     audience:
       'Organisers and support will look at this. Neither the organisers nor the person concerned see your name.',
     sent: 'Thanks for letting us know',
+    notePlaceholder: 'It helps to know what happened',
   },
   block: {
     title: 'Blocked people',

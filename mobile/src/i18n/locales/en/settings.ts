@@ -84,13 +84,17 @@ export const settings = {
     erasedContent:
       'None of your contributions and comments. They disappear at once, with their photos.',
     includeContent: 'Also delete my contributions and comments',
-    organiserTitle: 'You organise {{projects}}',
     organiserMessage:
       'Projects and their events stay, but a project closes when its last organiser leaves. Appoint another one first.',
     confirmTitle: 'Delete your account for good?',
-    confirmMessage: 'You’ll be signed out everywhere. This can’t be undone.',
     confirm: 'Delete for good',
     done: 'Your account is closed. Thanks for taking part.',
+    organiserTitle_one: 'You organise {{count}} project',
+    organiserTitle_other: 'You organise {{count}} projects',
+    confirmRetaining:
+      'Your profile and personal data are erased. Your contributions and comments stay, without your name. This can’t be undone.',
+    confirmErasing:
+      'Your profile, personal data, contributions and comments are all erased. This can’t be undone.',
   },
   about: {
     title: 'About Nabura',

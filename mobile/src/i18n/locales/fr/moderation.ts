@@ -34,6 +34,7 @@ export const moderation = {
     audience:
       'Les organisateurs et l’assistance l’examineront. Ni les organisateurs ni la personne concernée ne voient votre nom.',
     sent: 'Merci de nous avoir prévenus',
+    notePlaceholder: 'Savoir ce qui s’est passé nous aide',
   },
   block: {
     title: 'Personnes bloquées',

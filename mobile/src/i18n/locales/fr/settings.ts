@@ -85,13 +85,17 @@ export const settings = {
     erasedContent:
       'Ni vos contributions ni vos commentaires. Ils disparaissent aussitôt, avec leurs photos.',
     includeContent: 'Supprimer aussi mes contributions et commentaires',
-    organiserTitle: 'Vous organisez {{projects}}',
     organiserMessage:
       'Les projets et leurs événements restent, mais un projet ferme au départ de son dernier organisateur. Nommez-en d’abord un autre.',
     confirmTitle: 'Supprimer définitivement votre compte\u00A0?',
-    confirmMessage: 'Toutes vos sessions seront fermées. Cette action est irréversible.',
     confirm: 'Supprimer définitivement',
     done: 'Votre compte est fermé. Merci d’avoir participé.',
+    organiserTitle_one: 'Vous organisez {{count}} projet',
+    organiserTitle_other: 'Vous organisez {{count}} projets',
+    confirmRetaining:
+      'Votre profil et vos données personnelles seront effacés. Vos contributions et commentaires resteront, sans votre nom. Cette action est irréversible.',
+    confirmErasing:
+      'Votre profil, vos données personnelles, vos contributions et vos commentaires seront tous effacés. Cette action est irréversible.',
   },
   about: {
     title: 'À propos de Nabura',

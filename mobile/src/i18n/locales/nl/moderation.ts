@@ -34,6 +34,7 @@ export const moderation = {
     audience:
       'Organisatoren en support kijken ernaar. De organisatoren en de betrokkene zien je naam niet.',
     sent: 'Bedankt voor het doorgeven',
+    notePlaceholder: 'Het helpt om te weten wat er is gebeurd',
   },
   block: {
     title: 'Geblokkeerde personen',

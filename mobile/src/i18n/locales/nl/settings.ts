@@ -84,13 +84,17 @@ export const settings = {
       'Je bijdragen en reacties, onder “voormalig lid”, zodat gesprekken te volgen blijven.',
     erasedContent: 'Geen van je bijdragen en reacties. Ze verdwijnen meteen, met hun foto’s.',
     includeContent: 'Verwijder ook mijn bijdragen en reacties',
-    organiserTitle: 'Je organiseert {{projects}}',
     organiserMessage:
       'Projecten en hun evenementen blijven, maar een project sluit als de laatste organisator vertrekt. Wijs eerst een andere aan.',
     confirmTitle: 'Je account definitief verwijderen?',
-    confirmMessage: 'Je wordt overal uitgelogd. Dit kun je niet ongedaan maken.',
     confirm: 'Definitief verwijderen',
     done: 'Je account is gesloten. Bedankt voor het meedoen.',
+    organiserTitle_one: 'Je organiseert {{count}} project',
+    organiserTitle_other: 'Je organiseert {{count}} projecten',
+    confirmRetaining:
+      'Je profiel en persoonlijke gegevens worden gewist. Je bijdragen en reacties blijven, zonder je naam. Dit kun je niet ongedaan maken.',
+    confirmErasing:
+      'Je profiel, persoonlijke gegevens, bijdragen en reacties worden allemaal gewist. Dit kun je niet ongedaan maken.',
   },
   about: {
     title: 'Over Nabura',

@@ -1,0 +1,114 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createComment } from '../factories/contributions';
+import { launchOnSettings, sendSupportMessage } from '../support/accountSteps';
+import { changeDevice, launchApp } from '../support/app';
+import { pressButton, pressControl } from '../support/interactions';
+
+async function confirmDeletion() {
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+}
+
+function listStorageKeys(platform, account) {
+  return [...platform.keyValueStore.entries.keys()].filter(key => key.includes(account.user.id));
+}
+
+test('"Download my data" shares the zip export', async () => {
+  const { platform } = await launchOnSettings();
+
+  await pressButton('Download my data');
+
+  await waitFor(() =>
+    expect(platform.sharing.shareDownload).toHaveBeenCalledWith(
+      { fileName: 'nabura-data.zip', mimeType: 'application/zip' },
+      `${platform.config.apiUrl}/me/export?format=zip`,
+      platform.tokenStore.credentials.accessToken,
+    ),
+  );
+});
+
+describe('account deletion', () => {
+  test('sends no request when the confirmation is cancelled', async () => {
+    const { platform } = await launchOnSettings();
+    await pressButton('Request data deletion');
+
+    await pressButton('Delete my account');
+    await pressButton('Cancel');
+
+    expect(platform.network.listRequests('POST', '/me/deletion-request')).toEqual([]);
+  });
+
+  test('erases the data that a sign-out keeps on the phone', async () => {
+    const { platform, member } = await launchOnSettings();
+    platform.network.interceptRequests(({ path }) =>
+      path === '/support-messages' ? 503 : undefined,
+    );
+    await sendSupportMessage('Where is the map?');
+
+    await pressButton('Request data deletion');
+    await confirmDeletion();
+
+    await screen.findByText(/^Your account is closed/);
+    expect(listStorageKeys(platform, member)).toEqual([]);
+    expect(platform.tokenStore.credentials).toBeNull();
+  });
+
+  test('completes on a retry after the response was lost', async () => {
+    const { platform, member } = await launchOnSettings();
+    await pressButton('Request data deletion');
+    platform.network.interceptRequests(({ method }) =>
+      method === 'POST' ? 'dropResponse' : undefined,
+    );
+    await confirmDeletion();
+    await screen.findByText(/^We couldn’t reach Nabura/);
+
+    platform.network.interceptRequests();
+    await confirmDeletion();
+
+    await screen.findByText(/^Your account is closed/);
+    expect(listStorageKeys(platform, member)).toEqual([]);
+  });
+
+  test('shows "former member" on the contribution and comment to another user', async () => {
+    const { platform, member, organiser, contribution } = await launchOnSettings();
+    await createComment(member, contribution, 'I can help plant them.');
+    await pressButton('Request data deletion');
+    await confirmDeletion();
+    await screen.findByText(/^Your account is closed/);
+    await screen.unmountAsync();
+
+    await launchApp(platform, {
+      account: organiser,
+      url: `nabura://contribution/${contribution.id}`,
+    });
+
+    await screen.findByText('I can help plant them.');
+    expect(screen.getAllByText(/former member/)).toHaveLength(2);
+    expect(screen.queryByText(/Robin/)).toBeNull();
+  });
+
+  test('deletes the contributions when the user chooses so', async () => {
+    const { organiser, contribution } = await launchOnSettings();
+    await pressButton('Request data deletion');
+
+    await pressControl('checkbox', 'Also delete my contributions and comments');
+    await confirmDeletion();
+
+    await screen.findByText(/^Your account is closed/);
+    const response = await organiser.client.get(`/contributions/${contribution.id}`);
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('sign-out', () => {
+  test('says what happens to an unsent item', async () => {
+    const { platform } = await launchOnSettings();
+    await changeDevice(() => platform.network.setOnline(false));
+    await sendSupportMessage('Where is the map?');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^1 item hasn’t been sent. It waits here/)).toBeOnTheScreen();
+  });
+});
