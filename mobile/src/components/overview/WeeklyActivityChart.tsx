@@ -99,7 +99,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.border,
   },
   contributions: { backgroundColor: colors.link },
-  comments: { backgroundColor: colors.inputBorder },
+  comments: { backgroundColor: colors.link, opacity: 0.45 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -74,6 +74,7 @@ export function FlagFormScreen({ route, navigation }: ScreenProps<'FlagForm'>) {
           name="note"
           multiline
           label={t('flag.note')}
+          placeholder={t('flag.notePlaceholder')}
           annotation={t('common:optional')}
           characterLimit={FLAG_NOTE_MAX_LENGTH}
         />
