@@ -11,10 +11,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'Event lists',
     login: 'resident',
-    run: async ({ t, capture, scrollToText, tapControl }) => {
+    run: async ({ t, capture, openLink, scrollToText, tapControl }) => {
       await scrollToText(EVENTS.breakfast.title);
       await capture('Event in the Feed');
-      await tapControl(new RegExp(`^${t('events:title')}$`));
+      await openLink('nabura://events');
       await capture('Events');
       await tapControl(t('events:filters.own'));
       await capture('Events, my plans');

@@ -8,12 +8,19 @@ import { FormContent } from '../layout/FormContent';
 
 interface ActivityFormContentProps extends PropsWithChildren {
   isPublished: boolean;
+  /** The values come from a draft. */
+  isRestored: boolean;
   onSubmit: () => Promise<void>;
 }
 
 /** The body and footer of the event form and the challenge form. */
-export function ActivityFormContent({ isPublished, onSubmit, children }: ActivityFormContentProps) {
-  const { t } = useTranslation(['events', 'common']);
+export function ActivityFormContent({
+  isPublished,
+  isRestored,
+  onSubmit,
+  children,
+}: ActivityFormContentProps) {
+  const { t } = useTranslation(['events', 'common', 'contributions']);
   const [submitForm, isSubmitting] = useAsyncAction(onSubmit);
   const label = t(isPublished ? 'common:actions.save' : 'form.publish');
 
@@ -21,6 +28,9 @@ export function ActivityFormContent({ isPublished, onSubmit, children }: Activit
     <FormContent
       footer={<PillButton label={label} isLoading={isSubmitting} onPress={submitForm} />}
     >
+      {isRestored && (
+        <Banner icon="document-text-outline" title={t('contributions:form.draftRestored')} />
+      )}
       {children}
       {isPublished && <Banner icon="notifications-outline" title={t('form.changeNotice')} />}
     </FormContent>

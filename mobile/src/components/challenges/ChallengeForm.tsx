@@ -4,13 +4,12 @@ import {
   CHALLENGE_TITLE_MAX_LENGTH,
 } from '@nabura/domain/challenges';
 import type { ChallengeInput } from '@nabura/domain/challenges';
-import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
-import { useSaveActivity } from '../../hooks/activities/useSaveActivity';
+import { useActivityForm } from '../../hooks/activities/useActivityForm';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import { useUpdateChallengeMutation } from '../../store/challengesApi';
 import { challengeKind } from '../../store/outbox/activityKinds';
@@ -35,34 +34,26 @@ interface ChallengeFormProps {
 
 export function ChallengeForm({ projectId, challenge, isPublished }: ChallengeFormProps) {
   const { t } = useTranslation(['challenges', 'events']);
-  const { clock, random } = usePlatform();
-  const [id] = useState(() => challenge?.id ?? random.createUuid());
+  const nowMs = usePlatform().clock.getTimeMs();
   const [updateChallenge] = useUpdateChallengeMutation();
 
-  const form = useForm({
+  const { form, isRestored, submitForm } = useActivityForm({
+    kind: challengeKind,
+    projectId,
+    activityId: challenge?.id,
+    isPublished,
+    initialValues: challenge ? toChallengeFormValues(challenge) : createEmptyChallengeValues(nowMs),
     resolver: useSchemaResolver(challengeFormSchema, {
       target: t('form.targetError', { limit: CHALLENGE_MAX_TARGET }),
     }),
-    defaultValues: challenge
-      ? toChallengeFormValues(challenge)
-      : createEmptyChallengeValues(clock.getTimeMs()),
+    sendUpdate: input => updateChallenge(input).unwrap(),
+    getDetailTarget: challengeId => ({ name: 'ChallengeDetail', params: { challengeId } }),
   });
   const { field: metricField } = useController({ control: form.control, name: 'metric' });
 
-  const saveChallenge = useSaveActivity({
-    kind: challengeKind,
-    isPublished,
-    isDirty: form.formState.isDirty,
-    sendUpdate: input => updateChallenge(input).unwrap(),
-    detailTarget: { name: 'ChallengeDetail', params: { challengeId: id } },
-  });
-
   return (
     <FormProvider {...form}>
-      <ActivityFormContent
-        isPublished={isPublished}
-        onSubmit={form.handleSubmit(fields => saveChallenge({ ...fields, id, projectId }))}
-      >
+      <ActivityFormContent isPublished={isPublished} isRestored={isRestored} onSubmit={submitForm}>
         <FormTextField
           control={form.control}
           name="title"

@@ -20,7 +20,13 @@ export function AttendeeSection({ event }: { event: EventSummary }) {
   const navigation = useNavigation();
   const isOpen = isEventOpen(event, usePlatform().clock.getTimeMs());
   const { attendees } = useAttendees(event);
+
   const { goingCount, maybeCount } = event;
+  const isEmpty = goingCount + maybeCount === 0;
+  const counts = joinFacts(
+    t('goingCount', { count: goingCount }),
+    maybeCount > 0 && t('maybeCount', { value: maybeCount }),
+  );
 
   const seeAllAction = {
     label: t('common:actions.seeAll'),
@@ -34,12 +40,9 @@ export function AttendeeSection({ event }: { event: EventSummary }) {
     >
       <SurfaceCard style={styles.card}>
         <AppText variant="cardTitle" aria-live="polite">
-          {joinFacts(
-            t('goingCount', { count: goingCount }),
-            maybeCount > 0 && t('maybeCount', { value: maybeCount }),
-          )}
+          {isEmpty ? t('attendees.emptyTitle') : counts}
         </AppText>
-        {goingCount + maybeCount === 0 && (
+        {isEmpty && (
           <AppText variant="secondary" color="textMuted">
             {t('attendees.emptyMessage')}
           </AppText>

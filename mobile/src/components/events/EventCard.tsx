@@ -41,9 +41,11 @@ export const EventCard = memo(function EventCardContent(props: { event: EventSum
           <AppText variant="secondary" color="textMuted">
             {joinFacts(
               `${weekday} ${formatEventTimes(event, formatters)}`,
-              event.placeName,
               showsCount && t('goingCount', { count: event.goingCount }),
             )}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+            {event.placeName}
           </AppText>
         </View>
         <EventStatusBadge event={event} />

@@ -10,7 +10,6 @@ import { useOptimisticEvent } from '../../hooks/events/useRsvp';
 import { useHeroScroll } from '../../hooks/useHeroScroll';
 import { useProjectSubscription } from '../../hooks/useRealtime';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useShareDownload } from '../../hooks/useShareDownload';
 import { spacing } from '../../styles/tokens';
 import { EVENT_APPEARANCE } from '../activities/activityAppearances';
 import { ProjectAccessBanner } from '../activities/ProjectAccessBanner';
@@ -18,17 +17,15 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
-import { PillButton } from '../common/PillButton';
 import { FloatingHeader } from '../layout/FloatingHeader';
 import { ScrollContent } from '../layout/ScrollContent';
 import { OfflineBanner } from '../states/OfflineBanner';
+import { AddToCalendarButton } from './AddToCalendarButton';
 import { AttendeeSection } from './AttendeeSection';
 import { EventFacts } from './EventFacts';
 import { EVENT_MAP_HEIGHT, EventMap } from './EventMap';
 import { EventStatusBadge } from './EventStatusBadge';
 import { RsvpFooter } from './RsvpFooter';
-
-const CALENDAR_FILE = { fileName: 'nabura.ics', mimeType: 'text/calendar' };
 
 interface EventDetailProps {
   event: ProjectEvent;
@@ -42,7 +39,6 @@ export function EventDetail({ event: fetchedEvent, onRefresh }: EventDetailProps
   const { isPastHero, handleScroll } = useHeroScroll(EVENT_MAP_HEIGHT);
   const refreshControl = useRefreshControl(onRefresh);
   const openMenu = useEventMenu(event);
-  const [shareDownload, isDownloading] = useShareDownload();
   useProjectSubscription([event.projectId]);
 
   return (
@@ -71,16 +67,7 @@ export function EventDetail({ event: fetchedEvent, onRefresh }: EventDetailProps
         {isOpen && <ProjectAccessBanner access={event.projectAccess} />}
         <EventFacts event={event} />
         {!!event.description && <AppText selectable>{event.description}</AppText>}
-        {isOpen && (
-          <PillButton
-            variant="secondary"
-            icon="calendar-outline"
-            label={t('addToCalendar')}
-            isCompact
-            isLoading={isDownloading}
-            onPress={() => shareDownload(CALENDAR_FILE, `/events/${event.id}/calendar`)}
-          />
-        )}
+        {isOpen && <AddToCalendarButton eventId={event.id} />}
         <AttendeeSection event={event} />
       </ScrollContent>
 

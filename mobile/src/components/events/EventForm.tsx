@@ -4,12 +4,11 @@ import {
   EVENT_TITLE_MAX_LENGTH,
 } from '@nabura/domain/events';
 import type { EventInput } from '@nabura/domain/events';
-import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
-import { useSaveActivity } from '../../hooks/activities/useSaveActivity';
+import { useActivityForm } from '../../hooks/activities/useActivityForm';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import { useUpdateEventMutation } from '../../store/eventsApi';
@@ -30,31 +29,25 @@ interface EventFormProps {
 
 export function EventForm({ projectId, event, isPublished }: EventFormProps) {
   const { t } = useTranslation(['events', 'common']);
-  const { clock, random } = usePlatform();
-  const [id] = useState(() => event?.id ?? random.createUuid());
+  const nowMs = usePlatform().clock.getTimeMs();
   const zone = useJoinedProjects()?.find(project => project.id === projectId)?.zone;
   const [updateEvent] = useUpdateEventMutation();
 
-  const form = useForm({
+  const { form, isRestored, submitForm } = useActivityForm({
+    kind: eventKind,
+    projectId,
+    activityId: event?.id,
+    isPublished,
+    initialValues: event ? toEventFormValues(event) : createEmptyEventValues(nowMs),
     resolver: useSchemaResolver(eventFormSchema, { position: t('form.pinRequired') }),
-    defaultValues: event ? toEventFormValues(event) : createEmptyEventValues(clock.getTimeMs()),
+    sendUpdate: input => updateEvent(input).unwrap(),
+    getDetailTarget: eventId => ({ name: 'EventDetail', params: { eventId } }),
   });
   const position = useController({ control: form.control, name: 'position' });
 
-  const saveEvent = useSaveActivity({
-    kind: eventKind,
-    isPublished,
-    isDirty: form.formState.isDirty,
-    sendUpdate: input => updateEvent(input).unwrap(),
-    detailTarget: { name: 'EventDetail', params: { eventId: id } },
-  });
-
   return (
     <FormProvider {...form}>
-      <ActivityFormContent
-        isPublished={isPublished}
-        onSubmit={form.handleSubmit(fields => saveEvent({ ...fields, id, projectId }))}
-      >
+      <ActivityFormContent isPublished={isPublished} isRestored={isRestored} onSubmit={submitForm}>
         <FormTextField
           control={form.control}
           name="title"

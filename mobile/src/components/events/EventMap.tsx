@@ -16,7 +16,7 @@ export function EventMap({ event: { lat, lng, placeName } }: { event: EventSumma
       <BaseMap
         accessibilityLabel={placeName}
         isInteractive={false}
-        initialCamera={{ center: position, zoom: STREET_ZOOM }}
+        initialCamera={{ center: position, zoom: STREET_ZOOM - 0.5 }}
         sources={[]}
         markers={[{ id: 'event', position, content: <MapPin {...EVENT_APPEARANCE} /> }]}
       />

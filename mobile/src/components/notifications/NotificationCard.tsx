@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePersonName } from '../../hooks/usePersonName';
 import { joinFacts } from '../../i18n/formatters';
-import type { RouteTarget } from '../../navigation/routeTypes';
 import { createStyleHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -19,26 +18,20 @@ interface NotificationCardProps {
   isNew: boolean;
 }
 
-function getSubjectTarget({ subjectType, subjectId }: Notification): RouteTarget {
-  switch (subjectType) {
-    case 'contribution':
-      return { name: 'ContributionDetail', params: { contributionId: subjectId } };
-    case 'event':
-      return { name: 'EventDetail', params: { eventId: subjectId } };
-    case 'challenge':
-      return { name: 'ChallengeDetail', params: { challengeId: subjectId } };
-    case 'questionnaire':
-      return { name: 'Questionnaire', params: { questionnaireId: subjectId } };
-  }
-}
-
 export function NotificationCard({ notification, isNew }: NotificationCardProps) {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatAge } = useFormatters();
   const name = usePersonName(notification.actor);
-  const { kind, otherActorCount, body, reviewStatus } = notification;
+  const { kind, subjectType, subjectId, otherActorCount, body, reviewStatus } = notification;
+
+  const subjectActions = {
+    contribution: () => navigation.navigate('ContributionDetail', { contributionId: subjectId }),
+    event: () => navigation.navigate('EventDetail', { eventId: subjectId }),
+    challenge: () => navigation.navigate('ChallengeDetail', { challengeId: subjectId }),
+    questionnaire: () => navigation.navigate('Questionnaire', { questionnaireId: subjectId }),
+  };
 
   const headline =
     otherActorCount > 0
@@ -46,10 +39,7 @@ export function NotificationCard({ notification, isNew }: NotificationCardProps)
       : t(`kinds.${kind}`, { name });
 
   return (
-    <SurfaceCard
-      onPress={() => navigation.navigate(getSubjectTarget(notification))}
-      style={styles.card}
-    >
+    <SurfaceCard onPress={subjectActions[subjectType]} style={styles.card}>
       <NotificationIcon notification={notification} />
       <View style={styles.content}>
         <View>

@@ -1,10 +1,11 @@
-import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useAccount } from '../../context/AccountContext';
 import { usePlatform } from '../../context/PlatformContext';
 import type { CollectionDefinition } from '../../offline/recordStorage';
 import type { PermissionResult } from '../../platform/permissions';
 import { SINGLETON_RECORD_ID } from '../../store/accountStorage';
+import { findRecording } from '../../store/traces/recordingStorage';
 import { useCurrentUser } from '../useCurrentUser';
 import { useCollection, useStoredRecord } from '../useStoredRecords';
 
@@ -23,9 +24,7 @@ export function useNotificationPermission() {
   const collection = useCollection(PERMISSION_COLLECTION);
   const permission = useStoredPermission();
   // Android reports a permission dialog as leaving the app, which stops a trace.
-  const canRequest = useNavigationState(state =>
-    state.routes.every(route => route.name !== 'Recording'),
-  );
+  const canRequest = !findRecording(useAccount().storage);
 
   /** Opens the system settings when the system no longer prompts. */
   async function requestPermission(): Promise<void> {

@@ -1,7 +1,7 @@
 import { applyParticipation } from '@nabura/domain/challenges';
-import type { ChallengeInput, ChallengeSummary } from '@nabura/domain/challenges';
+import type { ChallengeInput } from '@nabura/domain/challenges';
 import { attendanceSchema } from '@nabura/domain/events';
-import type { EventInput, EventSummary, RsvpAnswer } from '@nabura/domain/events';
+import type { EventInput } from '@nabura/domain/events';
 import type { ReadMarker } from '@nabura/domain/notifications';
 import { shallowEqual } from 'react-redux';
 
@@ -9,6 +9,12 @@ import { challengesApi } from '../challengesApi';
 import { updateCachedAttendance } from '../eventCache';
 import { eventsApi } from '../eventsApi';
 import { notificationsApi } from '../notificationsApi';
+import {
+  getParticipationChange,
+  getRsvpChange,
+  updateCachedReminders,
+} from '../reminders/reminderChanges';
+import type { UnsentParticipation, UnsentRsvp } from '../reminders/reminderChanges';
 import type { OutboxKind } from './outboxKind';
 
 const { createEvent, updateEvent, setRsvp } = eventsApi.endpoints;
@@ -51,12 +57,6 @@ export const challengeKind: OutboxKind<ChallengeInput> = {
   },
 };
 
-/** Holds the event rather than its id, so that its reminder can be scheduled offline. */
-export interface UnsentRsvp {
-  event: EventSummary;
-  answer: RsvpAnswer;
-}
-
 export function getRsvpItemId(eventId: string): string {
   return `rsvp:${eventId}`;
 }
@@ -64,26 +64,26 @@ export function getRsvpItemId(eventId: string): string {
 export const rsvpKind: OutboxKind<UnsentRsvp> = {
   name: 'rsvp',
   category: 'choice',
-  async sendPayload({ event: { id: eventId }, answer }, { dispatch }) {
-    const event = await dispatch(setRsvp.initiate({ eventId, answer }, { track: false })).unwrap();
-    dispatch(updateCachedAttendance(eventId, attendanceSchema.parse(event)));
+  async sendPayload(rsvp, { dispatch }) {
+    const input = { eventId: rsvp.event.id, answer: rsvp.answer };
+    const event = await dispatch(setRsvp.initiate(input, { track: false })).unwrap();
+
+    dispatch(updateCachedAttendance(event.id, attendanceSchema.parse(event)));
+    dispatch(updateCachedReminders(getRsvpChange({ ...rsvp, event })));
   },
 };
-
-export interface UnsentParticipation {
-  challenge: ChallengeSummary;
-  isParticipating: boolean;
-}
 
 export const participationKind: OutboxKind<UnsentParticipation> = {
   name: 'participation',
   category: 'choice',
-  async sendPayload({ challenge: { id: challengeId }, isParticipating }, { dispatch }) {
-    const participation = { challengeId, isParticipating };
-    await dispatch(setParticipation.initiate(participation, { track: false })).unwrap();
+  async sendPayload({ challenge, isParticipating }, { dispatch }) {
+    const input = { challengeId: challenge.id, isParticipating };
+    await dispatch(setParticipation.initiate(input, { track: false })).unwrap();
+
+    dispatch(updateCachedReminders(getParticipationChange({ challenge, isParticipating })));
     dispatch(
-      challengesApi.util.updateQueryData('getChallenge', challengeId, challenge =>
-        applyParticipation(challenge, isParticipating),
+      challengesApi.util.updateQueryData('getChallenge', challenge.id, cachedChallenge =>
+        applyParticipation(cachedChallenge, isParticipating),
       ),
     );
   },

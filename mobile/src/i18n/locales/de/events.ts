@@ -16,7 +16,7 @@ export const events = {
     own: {
       title: 'Noch keine Termine',
       message:
-        'Antworte bei einer Veranstaltung mit „Dabei“ oder „Vielleicht“, dann findest du sie hier.',
+        'Antworte bei einer Veranstaltung mit „Ja“ oder „Vielleicht“, dann findest du sie hier.',
     },
     past: {
       title: 'Noch kein Rückblick',
@@ -36,9 +36,9 @@ export const events = {
   },
   rsvp: {
     question: 'Kommst du?',
-    going: 'Dabei',
+    going: 'Ja',
     maybe: 'Vielleicht',
-    no: 'Nicht dabei',
+    no: 'Nein',
   },
   notices: {
     cancelled: 'Diese Veranstaltung wurde abgesagt',
@@ -53,7 +53,7 @@ export const events = {
     going: 'Dabei',
     maybe: 'Vielleicht',
     emptyTitle: 'Noch niemand',
-    emptyMessage: 'Wer mit „Dabei“ oder „Vielleicht“ antwortet, steht hier mit Namen.',
+    emptyMessage: 'Wer mit „Ja“ oder „Vielleicht“ antwortet, steht hier mit Namen.',
   },
   cancel: {
     action: 'Veranstaltung absagen',

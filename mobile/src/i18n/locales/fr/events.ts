@@ -16,7 +16,7 @@ export const events = {
     own: {
       title: 'Votre agenda est vide',
       message:
-        'Répondez «\u00A0J’y vais\u00A0» ou «\u00A0Peut-être\u00A0» à un événement pour le retrouver ici.',
+        'Répondez «\u00A0Oui\u00A0» ou «\u00A0Peut-être\u00A0» à un événement pour le retrouver ici.',
     },
     past: {
       title: 'Pas encore de souvenirs',
@@ -36,7 +36,7 @@ export const events = {
   },
   rsvp: {
     question: 'Vous venez\u00A0?',
-    going: 'J’y vais',
+    going: 'Oui',
     maybe: 'Peut-être',
     no: 'Non',
   },
@@ -54,7 +54,7 @@ export const events = {
     maybe: 'Peut-être',
     emptyTitle: 'Personne pour l’instant',
     emptyMessage:
-      'Les voisins qui répondent «\u00A0J’y vais\u00A0» ou «\u00A0Peut-être\u00A0» figurent ici avec leur nom.',
+      'Les voisins qui répondent «\u00A0Oui\u00A0» ou «\u00A0Peut-être\u00A0» figurent ici avec leur nom.',
   },
   cancel: {
     action: 'Annuler l’événement',

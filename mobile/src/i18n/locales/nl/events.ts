@@ -15,7 +15,7 @@ export const events = {
     },
     own: {
       title: 'Nog geen plannen',
-      message: 'Antwoord ‘Ik kom’ of ‘Misschien’ bij een evenement, dan vind je het hier.',
+      message: 'Antwoord ‘Ja’ of ‘Misschien’ bij een evenement, dan vind je het hier.',
     },
     past: {
       title: 'Nog niets om op terug te kijken',
@@ -35,9 +35,9 @@ export const events = {
   },
   rsvp: {
     question: 'Kom je ook?',
-    going: 'Ik kom',
+    going: 'Ja',
     maybe: 'Misschien',
-    no: 'Ik kom niet',
+    no: 'Nee',
   },
   notices: {
     cancelled: 'Dit evenement is afgelast',

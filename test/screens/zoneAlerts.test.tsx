@@ -1,0 +1,86 @@
+import { DAY_MS } from '@nabura/domain/time';
+import { screen } from '@testing-library/react-native';
+
+import { buildZone, createMember, createProject, PROJECT_CENTER } from '../factories/projects';
+import { movePosition } from '../factories/traces';
+import { changeDevice, launchApp, restartApp } from '../support/app';
+import { startEnvironment } from '../support/environment';
+
+const ZONE_WITH_HOLE = {
+  type: 'Polygon',
+  coordinates: [...buildZone().coordinates, ...buildZone(PROJECT_CENTER, 0.002).coordinates],
+};
+const IN_HOLE = PROJECT_CENTER;
+const INSIDE = movePosition(PROJECT_CENTER, 600);
+const OUTSIDE = movePosition(PROJECT_CENTER, 2000);
+const ALERT_TITLE = 'You’re in the area of Greener Canal Street';
+
+async function launchOutsideZone({ permission = 'granted', ...profile } = {}) {
+  const { server, platform, clock } = await startEnvironment();
+  const { project } = await createProject(server, { zone: ZONE_WITH_HOLE });
+  const account = await createMember(server, project, profile);
+  platform.location.position = movePosition(PROJECT_CENTER, 9000);
+  platform.notifications.permission.status = permission;
+
+  // From this distance, the list shows the project only once the joined projects have loaded.
+  await launchApp(platform, { account, url: 'nabura://projects' });
+  await screen.findByText(project.title);
+  return { platform, clock };
+}
+
+async function moveDevice(platform, ...positions) {
+  for (const position of positions) {
+    await changeDevice(() => platform.location.emitSample(position));
+  }
+}
+
+test('alerts once when the user enters the zone twice on one day', async () => {
+  const { platform } = await launchOutsideZone();
+
+  await moveDevice(platform, INSIDE, OUTSIDE, INSIDE);
+
+  expect(platform.notifications.shown).toMatchObject([{ title: ALERT_TITLE }]);
+});
+
+test('remembers the alert across a restart until the next day', async () => {
+  const { platform, clock } = await launchOutsideZone();
+  await moveDevice(platform, INSIDE);
+
+  await restartApp(platform);
+  await moveDevice(platform, OUTSIDE, INSIDE);
+  expect(platform.notifications.shown).toHaveLength(1);
+
+  await changeDevice(() => clock.advanceTime(DAY_MS));
+  await moveDevice(platform, OUTSIDE, INSIDE);
+  expect(platform.notifications.shown).toHaveLength(2);
+});
+
+test.each([
+  ['in a hole of the zone', IN_HOLE],
+  ['with an accuracy of 1 km', { ...INSIDE, accuracyM: 1000 }],
+])('does not count a position %s as an entry', async (_description, position) => {
+  const { platform } = await launchOutsideZone();
+
+  await moveDevice(platform, position);
+  expect(platform.notifications.shown).toEqual([]);
+
+  await moveDevice(platform, INSIDE);
+  expect(platform.notifications.shown).toHaveLength(1);
+});
+
+test('does not alert a user who has muted zone alerts', async () => {
+  const { platform } = await launchOutsideZone({ mutedNotificationCategories: ['zoneAlerts'] });
+
+  await moveDevice(platform, INSIDE);
+
+  expect(platform.notifications.shown).toEqual([]);
+});
+
+test('shows a toast instead of prompting for the permission', async () => {
+  const { platform } = await launchOutsideZone({ permission: 'undetermined' });
+
+  await moveDevice(platform, INSIDE);
+
+  expect(await screen.findByText(ALERT_TITLE)).toBeOnTheScreen();
+  expect(platform.notifications.permission.promptCount).toBe(0);
+});
