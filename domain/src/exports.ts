@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { removeAccents } from './accents';
+
 export const EXPORT_FORMATS = ['xlsx', 'csv', 'geojson', 'zip'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
@@ -20,7 +22,7 @@ export function buildExportFileName(
   subject: ExportSubject,
   format: ExportFormat,
 ): string {
-  const unaccentedTitle = title.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  const words = unaccentedTitle.toUpperCase().match(/[A-Z0-9]+/g) ?? [];
+  // Upper case turns ß into SS.
+  const words = removeAccents(title).toUpperCase().match(/[A-Z0-9]+/g) ?? [];
   return `${[...words, subject].join('-')}.${format}`.toLowerCase();
 }

@@ -39,7 +39,13 @@ export const scenarios: Scenario[] = [
       await capture('Discard the draft');
       await tapControl(t('actions.cancel'));
       await tapControl(t('questionnaires:form.review'));
-      await stubResponse('/questionnaires/*/responses', { questionnaireId: square.id });
+      await stubResponse('/questionnaires/*/responses', {
+        id: square.id,
+        questionnaireId: square.id,
+        answers: {},
+        lat: null,
+        photoKeys: [],
+      });
       await tapControl(t('questionnaires:form.submit'));
       await capture('Thank you');
     },

@@ -35,9 +35,16 @@ export function createEmptyDraft(id: string, questionnaireId: string): ResponseD
 }
 
 /** A position from the device is not input: the next response takes a fresh one. */
-export function hasUserInput({ answers, photoKeys, lat, accuracyM }: ResponseDraft): boolean {
+export function hasUserInput(draft: ResponseDraft): boolean {
+  const { answers, photoKeys, lat, accuracyM, completedAt } = draft;
   const hasManualPin = lat !== null && accuracyM === null;
-  return hasManualPin || photoKeys.length > 0 || !Object.values(answers).every(isEmptyAnswer);
+  const hasAnswer = !Object.values(answers).every(isEmptyAnswer);
+  return hasManualPin || hasAnswer || photoKeys.length > 0 || completedAt !== null;
+}
+
+/** Until the first input, the surveyor may still be walking to the site, so the pin moves along. */
+export function isFollowingDevice(draft: ResponseDraft): boolean {
+  return draft.pageIndex === 0 && !hasUserInput(draft);
 }
 
 /** Includes the photos of questions that have since been removed. */

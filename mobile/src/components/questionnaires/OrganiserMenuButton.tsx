@@ -32,7 +32,7 @@ export function OrganiserMenuButton({ questionnaire }: { questionnaire: Question
     showMenu({
       actions: [
         {
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           label: t('common:actions.edit'),
           onPress: () => navigation.navigate('QuestionnaireBuilder', builderParams),
         },

@@ -17,7 +17,7 @@ export function QuestionnaireHeading({ questionnaire, hasDrawing }: Questionnair
   const align = hasDrawing ? 'center' : undefined;
 
   return (
-    <>
+    <View style={hasDrawing && styles.hero}>
       {hasDrawing && <RoundDrawing icon={getQuestionnaireIcon(questionnaire)} />}
       <View style={styles.text}>
         <AppText variant="label" color="link" align={align}>
@@ -30,10 +30,11 @@ export function QuestionnaireHeading({ questionnaire, hasDrawing }: Questionnair
           {facts}
         </AppText>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   text: { gap: spacing.xs, marginBottom: spacing.xs },
 });

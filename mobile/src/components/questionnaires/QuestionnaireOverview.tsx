@@ -18,6 +18,7 @@ import { QuestionListSection } from './QuestionListSection';
 import { QuestionnaireHeading } from './QuestionnaireHeading';
 import { ResultsLink } from './ResultsLink';
 import { ScheduleBanner } from './ScheduleBanner';
+import { UnsentDraftBanner } from './UnsentDraftBanner';
 
 interface QuestionnaireOverviewProps {
   questionnaire: Questionnaire;
@@ -67,6 +68,7 @@ export function QuestionnaireOverview({ questionnaire, onRefresh }: Questionnair
             message={t('answered.message')}
           />
         )}
+        {draft && !canStart && <UnsentDraftBanner draft={draft} />}
         <ResultsLink questionnaire={questionnaire} />
         {canStart && <AnsweringNotes />}
         {isAnswered && <OwnResponseSection questionnaire={questionnaire} unsentItem={unsentItem} />}

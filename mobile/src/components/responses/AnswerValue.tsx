@@ -1,5 +1,6 @@
-import { getAnswerItems, isEmptyAnswer } from '@nabura/domain/answers';
+import { getAnswerItems, getAnswerPosition, isEmptyAnswer } from '@nabura/domain/answers';
 import type { Answer } from '@nabura/domain/answers';
+import type { Position } from '@nabura/domain/geometry';
 import { SCALE_VALUES } from '@nabura/domain/questions';
 import type { Question } from '@nabura/domain/questions';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,10 @@ import { ThumbnailRow } from './ThumbnailRow';
 
 /** About 1 m. */
 const COORDINATE_DIGIT_COUNT = 5;
+
+function formatCoordinates({ lat, lng }: Position): string {
+  return [lat, lng].map(degrees => degrees.toFixed(COORDINATE_DIGIT_COUNT)).join(', ');
+}
 
 /** An answer as text and thumbnails. It holds no control and no map, so it fits in a list row. */
 export function AnswerValue({
@@ -20,6 +25,7 @@ export function AnswerValue({
 }) {
   const { t } = useTranslation(['questionnaires', 'common']);
   const isPhoto = question.kind === 'photo';
+  const position = getAnswerPosition(answer);
 
   if (answer === undefined || isEmptyAnswer(answer)) {
     return <AppText color="textMuted">{t('review.skipped')}</AppText>;
@@ -35,14 +41,17 @@ export function AnswerValue({
     if (Array.isArray(value)) {
       return isPhoto ? t('facts.photoCount', { count: value.length }) : value.join('\n');
     }
-    return [value.lat, value.lng]
-      .map(degrees => degrees.toFixed(COORDINATE_DIGIT_COUNT))
-      .join(', ');
+    return t('review.marked');
   }
 
   return (
     <>
       <AppText variant="bodyStrong">{formatAnswer(answer)}</AppText>
+      {position && (
+        <AppText variant="secondary" color="textMuted">
+          {formatCoordinates(position)}
+        </AppText>
+      )}
       {isPhoto && <ThumbnailRow photoKeys={getAnswerItems(answer)} />}
     </>
   );

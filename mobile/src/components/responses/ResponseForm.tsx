@@ -39,7 +39,7 @@ export function ResponseForm({
   const { t } = useTranslation('questionnaires');
   const { projectId, isSurvey, questions } = questionnaire;
   const zone = useProjectZone(projectId);
-  const isLocating = useFreshPosition(isSurvey && rawDraft.lat === null, updateDraft);
+  const isLocating = useFreshPosition(isSurvey, rawDraft, updateDraft);
   const [isOpenedFromReview, setIsOpenedFromReview] = useState(false);
 
   const draft = { ...rawDraft, answers: adaptAnswers(questions, rawDraft.answers) };

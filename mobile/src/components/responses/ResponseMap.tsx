@@ -45,13 +45,16 @@ export function ResponseMap({
 
     return [
       createZoneSource(zone ? [zone] : [], theme),
-      createPositionSource(devicePosition, theme),
       ...groups.map(group => ({
         ...createResponseSource(group, theme),
         onFeaturePress: openResponse,
       })),
     ];
-  }, [zone, devicePosition, groups, theme, navigation, questionnaireId]);
+  }, [zone, groups, theme, navigation, questionnaireId]);
+  const positionSource = useMemo(
+    () => createPositionSource(devicePosition, theme),
+    [devicePosition, theme],
+  );
 
   return (
     <BaseMap
@@ -61,7 +64,7 @@ export function ResponseMap({
         groups.flatMap(group => group.pins),
         zone,
       )}
-      sources={sources}
+      sources={[...sources, positionSource]}
       attributionBottomInset={bottomInset}
     />
   );

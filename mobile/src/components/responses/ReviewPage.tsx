@@ -35,7 +35,7 @@ function ReviewCard({ label, error, onPress, children }: ReviewCardProps) {
         )}
       </View>
       <Icon
-        name={error ? 'alert-circle-outline' : 'pencil-outline'}
+        name={error ? 'alert-circle-outline' : 'create-outline'}
         size={20}
         color={error ? 'danger' : 'link'}
       />

@@ -25,9 +25,11 @@ export function QuestionResultCard({
   const { question, answerCount, totals, texts, photoKeys, pins } = result;
 
   const isScale = question.kind === 'scale';
-  const sortedTotals = isScale
-    ? totals
-    : [...totals].sort((first, second) => second.count - first.count);
+  // The options of a single choice often have an order of their own, such as a frequency.
+  const sortedTotals =
+    question.kind === 'multi'
+      ? [...totals].sort((first, second) => second.count - first.count)
+      : totals;
   const hasAnswerList = answerCount > 0 && totals.length === 0;
 
   const subtitle = joinFacts(

@@ -59,7 +59,7 @@ export function SurveyListHeader({ questionnaire }: { questionnaire: Questionnai
           key={draft.id}
           title={findResponseTitle(questions, draft.answers) ?? t('response.title')}
           subtitle={t(draft.completedAt ? 'returned.title' : 'survey.draft')}
-          leading={<IconTile icon="pencil-outline" tone="warning" />}
+          leading={<IconTile icon="create-outline" tone="warning" />}
           onPress={() => openResponseForm(draft.id)}
         />
       ))}

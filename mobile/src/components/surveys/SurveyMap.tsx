@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocalResponses } from '../../hooks/questionnaires/useLocalResponses';
+import { usePosition } from '../../hooks/useLocation';
 import type { OutboxItem } from '../../offline/outboxItem';
 import { createStyleHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -29,6 +30,7 @@ interface SurveyMapProps {
 export function SurveyMap({ questionnaire, sentPins, bottomInset }: SurveyMapProps) {
   const { t } = useTranslation('questionnaires');
   const styles = useStyles();
+  const devicePosition = usePosition();
   const { unsentItems } = useLocalResponses(questionnaire.id);
 
   const groups = useMemo(() => {
@@ -48,7 +50,12 @@ export function SurveyMap({ questionnaire, sentPins, bottomInset }: SurveyMapPro
 
   return (
     <>
-      <ResponseMap questionnaire={questionnaire} groups={groups} bottomInset={bottomInset} />
+      <ResponseMap
+        questionnaire={questionnaire}
+        groups={groups}
+        devicePosition={devicePosition}
+        bottomInset={bottomInset}
+      />
       <View style={styles.legend}>
         {groups.map(({ state, tone, icon, pins }) => (
           <Badge

@@ -1,32 +1,77 @@
+import { extractPosition, measureDistanceM } from '@nabura/domain/geometry';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useAccount } from '../../context/AccountContext';
+import { usePlatform } from '../../context/PlatformContext';
+import type { LocationSample } from '../../platform/location';
+import { isFollowingDevice } from '../../store/responseDrafts';
+import type { ResponseDraft } from '../../store/responseDrafts';
 import { useAsyncAction } from '../useAsyncAction';
-import { useLocateDevice, useLocationState } from '../useLocation';
+import { useLocateDevice } from '../useLocation';
 import type { UpdateDraft } from './useResponseDraft';
 
-/**
- * Gives a survey response the device's position, and returns whether it is still waiting for one.
- * After a refused permission it does not ask again for every response.
- */
-export function useFreshPosition(isNeeded: boolean, updateDraft: UpdateDraft): boolean {
-  const { permission } = useLocationState();
+/** A sample that differs by less than its own accuracy is noise, unless it is more accurate. */
+function shouldApplySample(draft: ResponseDraft, sample: LocationSample): boolean {
+  const position = extractPosition(draft);
+  if (!position) {
+    return true;
+  }
+
+  const hasMoved = measureDistanceM(position, sample) > sample.accuracyM;
+  return isFollowingDevice(draft) && (hasMoved || sample.accuracyM < (draft.accuracyM ?? 0));
+}
+
+function applySample(draft: ResponseDraft, sample: LocationSample): ResponseDraft {
+  const { lat, lng, accuracyM } = sample;
+  return shouldApplySample(draft, sample) ? { ...draft, lat, lng, accuracyM } : draft;
+}
+
+/** Gives a survey response the device's position. Returns whether it is still waiting for one. */
+export function useFreshPosition(
+  isSurvey: boolean,
+  draft: ResponseDraft,
+  updateDraft: UpdateDraft,
+): boolean {
+  const { clock } = usePlatform();
+  const { locationTracker } = useAccount();
   const { locateDevice, isLocating } = useLocateDevice();
+  const isFollowing = isSurvey && isFollowingDevice(draft);
 
   const [takePosition] = useAsyncAction(async () => {
     const sample = await locateDevice();
     if (sample) {
-      const { lat, lng, accuracyM } = sample;
-      // A pin that was placed in the meantime wins.
-      updateDraft(draft => (draft.lat === null ? { ...draft, lat, lng, accuracyM } : draft));
+      updateDraft(current => applySample(current, sample));
     }
   });
 
-  const handleMount = useEffectEvent(() => {
-    if (isNeeded && (permission === 'granted' || permission === 'undetermined')) {
+  // A user who refused the permission is not asked again for every response.
+  const takeFirstPosition = useEffectEvent(() => {
+    const { permission } = locationTracker.getState();
+    if (isSurvey && draft.lat === null && ['granted', 'undetermined'].includes(permission)) {
       takePosition();
     }
   });
-  useEffect(() => handleMount(), []);
+  useEffect(() => takeFirstPosition(), []);
+
+  useEffect(() => {
+    if (!isFollowing) {
+      return undefined;
+    }
+
+    // A new watch may first deliver the cached position of the previous site.
+    const startTimeMs = clock.getTimeMs();
+    const unsubscribe = locationTracker.subscribeToSamples(sample => {
+      if (sample.timestampMs >= startTimeMs) {
+        updateDraft(current => applySample(current, sample));
+      }
+    });
+    const releaseHighAccuracy = locationTracker.requireHighAccuracy();
+
+    return () => {
+      unsubscribe();
+      releaseHighAccuracy();
+    };
+  }, [isFollowing, clock, locationTracker, updateDraft]);
 
   return isLocating;
 }

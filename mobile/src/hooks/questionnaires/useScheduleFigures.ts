@@ -1,5 +1,5 @@
 import type { Questionnaire } from '@nabura/domain/questionnaires';
-import { DAY_MS } from '@nabura/domain/time';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
@@ -12,13 +12,17 @@ export function useScheduleFigures(
 ): { value: string; label: string }[] {
   const { t } = useTranslation('results');
   const { clock } = usePlatform();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatTime } = useFormatters();
   const status = useQuestionnaireStatus(questionnaire);
+  const { closesAt } = questionnaire;
 
-  if (status !== 'open' || questionnaire.closesAt === null) {
+  if (status !== 'open' || closesAt === null) {
     return [];
   }
 
-  const dayCount = Math.ceil((Date.parse(questionnaire.closesAt) - clock.getTimeMs()) / DAY_MS);
+  const dayCount = differenceInCalendarDays(closesAt, clock.getTimeMs());
+  if (dayCount === 0) {
+    return [{ value: formatTime(closesAt), label: t('figures.closesToday') }];
+  }
   return [{ value: formatNumber(dayCount), label: t('figures.daysLeft', { count: dayCount }) }];
 }

@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ListOrMap } from '../../components/responses/ListOrMap';
 import { ResponseCard } from '../../components/responses/ResponseCard';
 import { AnswerCard } from '../../components/results/AnswerCard';
+import { AnswerPhotoList } from '../../components/results/AnswerPhotoList';
 import { ResultMap } from '../../components/results/ResultMap';
 import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
@@ -41,21 +42,34 @@ function ResponseBrowser({
     );
   }
 
+  const header = (
+    <AppText role="heading" variant="subheading">
+      {question?.prompt ?? title}
+    </AppText>
+  );
+  const emptyView = (
+    <EmptyView icon="bar-chart-outline" title={t('empty.title')} message={t('empty.message')} />
+  );
+
+  if (question?.kind === 'photo') {
+    return (
+      <AnswerPhotoList
+        query={query}
+        questionId={question.id}
+        header={header}
+        emptyView={emptyView}
+      />
+    );
+  }
+
   const list = (
     <PagedList
       query={query}
-      ListHeaderComponent={
-        <AppText role="heading" variant="subheading">
-          {question?.prompt ?? title}
-        </AppText>
-      }
+      ListHeaderComponent={header}
       renderItem={renderResponse}
-      emptyView={
-        <EmptyView icon="bar-chart-outline" title={t('empty.title')} message={t('empty.message')} />
-      }
+      emptyView={emptyView}
     />
   );
-
   if (pins.length === 0) {
     return list;
   }

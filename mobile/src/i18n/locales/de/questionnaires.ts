@@ -96,6 +96,7 @@ export const questionnaires = {
     title: 'Prüfe deine Antworten',
     hint: 'Tippe, um etwas zu ändern. Nach dem Absenden geht das nicht mehr.',
     skipped: 'Keine Antwort',
+    marked: 'Auf der Karte markiert',
   },
   thanks: {
     title: 'Danke!',
@@ -112,6 +113,7 @@ export const questionnaires = {
     action: 'Entwurf verwerfen',
     title: 'Diese Antworten verwerfen?',
     message: 'Sie werden samt Fotos von deinem Handy entfernt.',
+    remainingDraft: 'Auf deinem Handy liegt noch ein nicht gesendeter Entwurf',
   },
   deletion: {
     title: 'Diesen Fragebogen löschen?',

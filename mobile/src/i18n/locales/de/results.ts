@@ -40,6 +40,7 @@ export const results = {
     ofMembers: 'Beteiligung',
     daysLeft_one: 'Tag übrig',
     daysLeft_other: 'Tage übrig',
+    closesToday: 'endet heute',
   },
   publication: {
     label: 'Summen für Mitglieder',
@@ -49,4 +50,5 @@ export const results = {
     title: 'Noch keine Antworten',
     message: 'Die Ergebnisse erscheinen hier, sobald jemand antwortet.',
   },
+  photoBy: 'Foto von {{respondent}}',
 };

@@ -94,6 +94,7 @@ export const questionnaires = {
     title: 'Check your answers',
     hint: 'Tap one to change it. After submitting, they are final.',
     skipped: 'No answer',
+    marked: 'Marked on the map',
   },
   thanks: {
     title: 'Thank you!',
@@ -109,6 +110,7 @@ export const questionnaires = {
     action: 'Discard draft',
     title: 'Discard these answers?',
     message: 'They will be removed from your phone, with their photos.',
+    remainingDraft: 'A draft that wasn’t sent is still on your phone',
   },
   deletion: {
     title: 'Delete this questionnaire?',

@@ -40,6 +40,7 @@ export const results = {
     ofMembers: 'of members',
     daysLeft_one: 'day left',
     daysLeft_other: 'days left',
+    closesToday: 'closes today',
   },
   publication: {
     label: 'Share totals with members',
@@ -49,4 +50,5 @@ export const results = {
     title: 'No responses yet',
     message: 'The results appear here as soon as someone answers.',
   },
+  photoBy: 'Photo by {{respondent}}',
 };

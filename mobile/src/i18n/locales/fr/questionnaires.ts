@@ -95,6 +95,7 @@ export const questionnaires = {
     title: 'Vérifiez vos réponses',
     hint: 'Touchez-en une pour la modifier. Après l’envoi, elles sont définitives.',
     skipped: 'Sans réponse',
+    marked: 'Indiqué sur la carte',
   },
   thanks: {
     title: 'Merci!',
@@ -111,6 +112,7 @@ export const questionnaires = {
     action: 'Supprimer le brouillon',
     title: 'Supprimer ces réponses?',
     message: 'Elles seront retirées de votre téléphone, avec leurs photos.',
+    remainingDraft: 'Un brouillon non envoyé est resté sur votre téléphone',
   },
   deletion: {
     title: 'Supprimer ce questionnaire?',

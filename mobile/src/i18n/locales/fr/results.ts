@@ -40,6 +40,7 @@ export const results = {
     ofMembers: 'des membres',
     daysLeft_one: 'jour restant',
     daysLeft_other: 'jours restants',
+    closesToday: 'clôture ce jour',
   },
   publication: {
     label: 'Partager les totaux',
@@ -49,4 +50,5 @@ export const results = {
     title: 'Pas encore de réponse',
     message: 'Les résultats apparaîtront ici dès la première réponse.',
   },
+  photoBy: 'Photo de {{respondent}}',
 };

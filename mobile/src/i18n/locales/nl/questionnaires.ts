@@ -95,6 +95,7 @@ export const questionnaires = {
     title: 'Controleer je antwoorden',
     hint: 'Tik om iets te wijzigen. Na het versturen kan dat niet meer.',
     skipped: 'Geen antwoord',
+    marked: 'Aangewezen op de kaart',
   },
   thanks: {
     title: 'Dank je wel!',
@@ -110,6 +111,7 @@ export const questionnaires = {
     action: 'Concept weggooien',
     title: 'Deze antwoorden weggooien?',
     message: 'Ze worden met hun foto’s van je telefoon verwijderd.',
+    remainingDraft: 'Er staat nog een niet verzonden concept op je telefoon',
   },
   deletion: {
     title: 'Deze vragenlijst verwijderen?',

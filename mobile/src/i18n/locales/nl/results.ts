@@ -40,6 +40,7 @@ export const results = {
     ofMembers: 'van de leden',
     daysLeft_one: 'dag te gaan',
     daysLeft_other: 'dagen te gaan',
+    closesToday: 'sluit vandaag',
   },
   publication: {
     label: 'Totalen delen met leden',
@@ -49,4 +50,5 @@ export const results = {
     title: 'Nog geen inzendingen',
     message: 'De resultaten verschijnen hier zodra iemand antwoordt.',
   },
+  photoBy: 'Foto van {{respondent}}',
 };
