@@ -18,7 +18,11 @@ export interface BoundaryArea {
   zone: Zone;
 }
 
-export type BoundaryFileError = 'notGeoJson' | 'notWgs84' | 'noAreas';
+export interface BoundaryFileFailure {
+  error: 'notGeoJson' | 'invalidValue' | 'notWgs84' | 'noAreas';
+  /** For `invalidValue`, the dotted path of the value. */
+  path?: string;
+}
 
 const verticesSchema = z.array(z.tuple([z.number(), z.number()], z.unknown()));
 
@@ -122,13 +126,14 @@ function hasDegreeCoordinates({ zone }: BoundaryArea): boolean {
 }
 
 /** Returns the areas of a GeoJSON FeatureCollection, Feature or geometry, in file order. */
-export function parseBoundaryFile(
-  text: string,
-): { areas: BoundaryArea[] } | { error: BoundaryFileError } {
+export function parseBoundaryFile(text: string): { areas: BoundaryArea[] } | BoundaryFileFailure {
   const json = parseJson(text);
-  const geoJson = geoJsonSchema.safeParse(json).data;
-  if (!geoJson) {
-    return { error: 'notGeoJson' };
+  const { data: geoJson, error } = geoJsonSchema.safeParse(json);
+  if (error) {
+    const path = error.issues[0]?.path ?? [];
+    return path.length > 1
+      ? { error: 'invalidValue', path: path.join('.') }
+      : { error: 'notGeoJson' };
   }
 
   const areas = listAreas(listFeatures(geoJson));

@@ -42,7 +42,7 @@ export function ProjectScreen({
   return (
     <Screen>
       {header}
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView key={projectId} query={query} skeleton={skeleton}>
         {project => (isAllowed(project) ? children(project) : refusal)}
       </QueryView>
     </Screen>

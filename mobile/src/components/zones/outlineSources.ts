@@ -1,3 +1,4 @@
+import { closeRing } from '@nabura/domain/edges';
 import type { Vertex } from '@nabura/domain/edges';
 import type { ZoneViolation } from '@nabura/domain/zoneRules';
 import type { Zone } from '@nabura/domain/zones';
@@ -16,17 +17,18 @@ function createLineSource(id: string, lines: Vertex[][], color: string, width: n
   };
 }
 
-/** Returns the zone, the first edge of an outline that is not a zone yet, and the crossing edges. */
+/** An outline that is incomplete or crosses itself is drawn as lines, without a fill. */
 export function createOutlineSources(
   outline: Outline,
   zone: Zone | null,
   violation: ZoneViolation | null,
   theme: Theme,
 ): MapSource[] {
-  const openLines = zone ? [] : outline.flat().filter(corners => corners.length > 1);
+  const zones = zone && !violation?.crossingEdges ? [zone] : [];
+  const unfilledRings = zones.length > 0 ? [] : outline.flat().filter(ring => ring.length > 1);
   return [
-    createZoneSource(zone ? [zone] : [], theme),
-    createLineSource('first-edge', openLines, theme.colors.link, 2),
+    createZoneSource(zones, theme),
+    createLineSource('unfilled-rings', unfilledRings.map(closeRing), theme.colors.link, 2),
     createLineSource('crossing-edges', violation?.crossingEdges ?? [], theme.colors.danger, 4),
   ];
 }

@@ -40,6 +40,7 @@ export function usePickBoundaryFile(): () => Promise<BoundaryArea[]> {
     const shouldRetry = await askConfirmation({
       title: t('import.failedTitle'),
       message: t(`import.errors.${result.error}`, {
+        ...result,
         file: document.fileName,
         limit: BOUNDARY_FILE_MAX_MEGABYTES,
       }),

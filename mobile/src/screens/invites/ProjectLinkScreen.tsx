@@ -20,7 +20,8 @@ export function ProjectLinkScreen({ route }: ScreenProps<'ProjectLink'>) {
   const { t } = useTranslation('invites');
   const { config, sharing } = usePlatform();
   const { projectId } = route.params;
-  const url = buildProjectUrl(`https://${config.linkHost}`, projectId);
+  const [scheme] = config.apiUrl.split('://');
+  const url = buildProjectUrl(`${scheme}://${config.linkHost}`, projectId);
   const [shareDownload, isDownloading] = useShareDownload();
   const [shareLink] = useAsyncAction((title: string) => sharing.shareMessage(`${title}\n${url}`));
 

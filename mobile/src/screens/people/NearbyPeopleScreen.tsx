@@ -12,7 +12,7 @@ import { useEnsureLocationPermission, useLocationState } from '../../hooks/useLo
 import { useListNearbyPeopleInfiniteQuery } from '../../store/peopleApi';
 
 function NoPeopleView() {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
   const { permission } = useLocationState();
   const [requestPermission] = useAsyncAction(useEnsureLocationPermission());
 
@@ -31,7 +31,7 @@ function NoPeopleView() {
       icon="navigate-outline"
       title={t('nearby.locationTitle')}
       message={t('nearby.locationMessage')}
-      action={{ label: t('common:location.allow'), onPress: requestPermission }}
+      action={{ label: t('nearby.allowLocation'), onPress: requestPermission }}
     />
   );
 }

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
+import { IconButton } from '../../components/common/IconButton';
 import { Section } from '../../components/common/Section';
 import { ContributionList } from '../../components/contributions/ContributionList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useSheets } from '../../components/sheets/SheetProvider';
 import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
+import { usePersonActions } from '../../hooks/moderation/usePersonActions';
 import { usePersonName } from '../../hooks/usePersonName';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useGetPersonProfileQuery } from '../../store/peopleApi';
@@ -18,6 +21,8 @@ import { spacing } from '../../styles/tokens';
 function ProfileContent({ person }: { person: PersonProfile }) {
   const { t } = useTranslation(['people', 'common']);
   const name = usePersonName(person);
+  const { showMenu } = useSheets();
+  const actions = usePersonActions(person);
   const emptyReason = person.isBlocked ? 'blocked' : 'empty';
 
   const header = (
@@ -34,7 +39,16 @@ function ProfileContent({ person }: { person: PersonProfile }) {
 
   return (
     <>
-      <ScreenHeader />
+      <ScreenHeader>
+        {actions.length > 0 && (
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label={t('common:actions.more')}
+            onPress={() => showMenu({ title: name, actions })}
+          />
+        )}
+      </ScreenHeader>
       <ContributionList
         path={`/users/${person.id}/contributions`}
         header={header}

@@ -20,6 +20,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MAP_PADDING } from '../../components/map/mapCameras';
 import { ProjectActions } from '../../components/projects/ProjectActions';
 import { ProjectBadges } from '../../components/projects/ProjectBadges';
+import { ProjectDescription } from '../../components/projects/ProjectDescription';
 import { ProjectFigures } from '../../components/projects/ProjectFigures';
 import { ProjectQuestionnaireSection } from '../../components/questionnaires/ProjectQuestionnaireSection';
 import { useSheets } from '../../components/sheets/SheetProvider';
@@ -96,7 +97,7 @@ function ProjectDetail({ project }: { project: Project }) {
         <AppText role="heading" variant="heading">
           {project.title}
         </AppText>
-        {!!project.description && <AppText color="textMuted">{project.description}</AppText>}
+        {!!project.description && <ProjectDescription description={project.description} />}
         <ProjectFigures project={project} />
         <ProjectActions project={project} />
         {canModerateProject(project) && (

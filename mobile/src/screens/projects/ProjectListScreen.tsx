@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { IconTile } from '../../components/common/IconTile';
 import { ListCard } from '../../components/common/ListCard';
-import { Section } from '../../components/common/Section';
 import { SearchBox } from '../../components/forms/SearchBox';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -14,13 +13,12 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { NearbyPeopleSection } from '../../components/people/NearbyPeopleSection';
 import { CreateProjectButton } from '../../components/projects/CreateProjectButton';
 import { JoinedProjectSection } from '../../components/projects/JoinedProjectSection';
-import { LocationPrompt } from '../../components/projects/LocationPrompt';
+import { NearbyProjectHeading } from '../../components/projects/NearbyProjectHeading';
 import { ProjectCard } from '../../components/projects/ProjectCard';
 import { EmptyView } from '../../components/states/EmptyView';
 import { NextPageStatus } from '../../components/states/NextPageStatus';
 import { useTagRefreshControl } from '../../hooks/projects/useTagRefreshControl';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';
-import { useLocationState } from '../../hooks/useLocation';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useSearchProjectsInfiniteQuery } from '../../store/projectsApi';
 import { spacing } from '../../styles/tokens';
@@ -30,7 +28,6 @@ export function ProjectListScreen() {
   const navigation = useNavigation();
   const [typedText, setTypedText] = useState('');
   const searchText = useSearchText(typedText);
-  const hasLocationPermission = useLocationState().permission === 'granted';
   const hasJoinedProjects = !!useJoinedProjects()?.length;
 
   const query = useSearchProjectsInfiniteQuery({ q: searchText });
@@ -74,9 +71,7 @@ export function ProjectListScreen() {
   const header = (
     <>
       <JoinedProjectSection />
-      <Section title={t(hasLocationPermission ? 'list.nearby' : 'list.newest')}>
-        {!hasLocationPermission && <LocationPrompt />}
-      </Section>
+      <NearbyProjectHeading />
     </>
   );
 

@@ -1,22 +1,20 @@
 import { canEditProject, canModerateProject } from '@nabura/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '../../components/common/IconTile';
-import { ListCard } from '../../components/common/ListCard';
+import { IconRow } from '../../components/common/IconRow';
+import { RowGroup } from '../../components/common/RowGroup';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import {
-  CreationTools,
-  ExportTools,
-  PeopleTools,
-  SettingTools,
-} from '../../components/projects/organiserTools';
 import { ProjectScreen } from '../../components/projects/ProjectScreen';
+import { CreationTools } from '../../components/projectTools/CreationTools';
+import { ExportTools } from '../../components/projectTools/ExportTools';
+import { PeopleTools } from '../../components/projectTools/PeopleTools';
+import { SettingTools } from '../../components/projectTools/SettingTools';
 import { ListSkeleton } from '../../components/states/Skeletons';
 import type { ScreenProps } from '../../navigation/routeTypes';
 
 export function ProjectToolsScreen({ navigation, route }: ScreenProps<'ProjectTools'>) {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'moderation']);
   const { projectId } = route.params;
 
   return (
@@ -28,12 +26,20 @@ export function ProjectToolsScreen({ navigation, route }: ScreenProps<'ProjectTo
     >
       {project => (
         <ScrollContent>
-          <ListCard
-            leading={<IconTile icon="stats-chart-outline" />}
-            title={t('tools.overview')}
-            subtitle={t('tools.overviewSummary', { project: project.title })}
-            onPress={() => navigation.navigate('ProjectOverview', { projectId })}
-          />
+          <RowGroup>
+            <IconRow
+              icon="stats-chart-outline"
+              title={t('moderation:overview.title')}
+              subtitle={project.title}
+              onPress={() => navigation.navigate('ProjectOverview', { projectId })}
+            />
+            <IconRow
+              icon="flag-outline"
+              tone="report"
+              title={t('moderation:queue.title')}
+              onPress={() => navigation.navigate('ModerationQueue', { projectId })}
+            />
+          </RowGroup>
           {canEditProject(project) && <CreationTools projectId={projectId} />}
           <PeopleTools project={project} />
           <SettingTools project={project} />

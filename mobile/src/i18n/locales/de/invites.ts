@@ -18,7 +18,7 @@ export const invites = {
     share: 'Link teilen',
   },
   title: 'Nachbarn einladen',
-  explanation: 'Mit diesem QR-Code, Link oder Code können alle bis zum {{date}} mitmachen.',
+  explanation: 'Für alle gültig bis {{date}}',
   qrCode: 'QR-Code',
   draftNote: 'Dieser Link funktioniert, sobald du das Projekt veröffentlichst.',
   share: 'Einladung teilen',

@@ -3,7 +3,6 @@ export const projects = {
     search: 'Projekt nach Namen suchen',
     joined: 'Deine Projekte',
     nearby: 'In der Nähe',
-    newest: 'Neueste Projekte',
     insideZone: 'du\u00A0bist\u00A0hier',
     locationTitle: 'Sieh, was in deiner Nähe ist',
     locationMessage: 'Ohne Standort kannst du nach Namen suchen oder eine Einladung nutzen.',
@@ -12,6 +11,7 @@ export const projects = {
     emptyMessage: 'Suche nach Namen, um weiter weg zu schauen, oder nutze eine Einladung.',
     noMatchTitle: 'Kein Projekt mit diesem Namen',
     noMatchMessage: 'Versuche einen Teil des Namens oder nutze deine Einladung.',
+    discover: 'Projekte entdecken',
   },
   memberCount_one: '{{value}}\u00A0Nachbar',
   memberCount_other: '{{value}}\u00A0Nachbarn',
@@ -35,7 +35,7 @@ export const projects = {
     closed: 'Beendet',
   },
   statusDescriptions: {
-    draft: 'Nur die Projektleitung sieht das Projekt und seine Inhalte.',
+    draft: 'Nur die Projektleitung sieht dieses Projekt.',
     active: 'Alle können das Projekt finden und mitmachen.',
     closed: 'Alles bleibt lesbar, aber es kommt nichts Neues hinzu.',
   },
@@ -82,9 +82,7 @@ export const projects = {
   },
   tools: {
     title: 'Projekt verwalten',
-    summary: 'Überblick, Leute, Aktivitäten und Exporte',
-    overview: 'Überblick',
-    overviewSummary: 'Wie es bei {{project}} läuft und was ansteht',
+    summary: 'Leute, Aktivitäten, Exporte',
     activities: 'Aktivitäten',
     createQuestionnaire: 'Fragebogen erstellen',
     createChallenge: 'Challenge erstellen',
@@ -159,13 +157,15 @@ export const projects = {
     chooseAnother: 'Andere Datei wählen',
     errors: {
       notGeoJson:
-        '{{file}} ist kein GeoJSON oder unvollständig. Exportiere die Grenze als GeoJSON (UTF-8) und versuche es erneut.',
+        '{{file}} ist kein GeoJSON, ist unvollständig oder enthält einen Tippfehler. Exportiere die Grenze als GeoJSON (UTF-8) und versuche es erneut.',
       notWgs84:
         '{{file}} nutzt ein anderes Koordinatensystem. Exportiere die Datei als WGS\u00A084 (EPSG:4326) und versuche es erneut.',
       noAreas:
         '{{file}} enthält keinen geschlossenen Umriss. Exportiere eine Ebene mit Flächen statt Punkten oder Linien.',
       fileTooLarge:
         '{{file}} ist größer als {{limit}}\u00A0MB. Exportiere nur das Gebiet, das du brauchst.',
+      invalidValue:
+        'In {{file}} fehlt bei {{path}} ein Wert, oder er ist falsch. Exportiere die Grenze erneut als GeoJSON.',
     },
   },
   members: {

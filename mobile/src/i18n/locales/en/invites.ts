@@ -17,7 +17,7 @@ export const invites = {
     share: 'Share link',
   },
   title: 'Invite neighbours',
-  explanation: 'Anyone can join with this QR code, link or code until {{date}}.',
+  explanation: 'Valid for everyone until {{date}}',
   qrCode: 'QR code',
   draftNote: 'This link starts working when you publish the project.',
   share: 'Share invite',

@@ -3,7 +3,6 @@ export const projects = {
     search: 'Search projects by name',
     joined: 'Your projects',
     nearby: 'Nearby',
-    newest: 'Newest projects',
     insideZone: 'you’re\u00A0here',
     locationTitle: 'See what’s close to you',
     locationMessage: 'Without your location you can still search by name or use an invite.',
@@ -12,6 +11,7 @@ export const projects = {
     emptyMessage: 'Search by name to look further away, or use an invite.',
     noMatchTitle: 'No project by that name',
     noMatchMessage: 'Try a part of the name, or use the invite you were given.',
+    discover: 'Discover projects',
   },
   memberCount_one: '{{value}}\u00A0neighbour',
   memberCount_other: '{{value}}\u00A0neighbours',
@@ -35,7 +35,7 @@ export const projects = {
     closed: 'Closed',
   },
   statusDescriptions: {
-    draft: 'Only organisers can see the project and what’s in it.',
+    draft: 'Only organisers can see this project.',
     active: 'Everyone can find the project, join it and take part.',
     closed: 'Everything can still be read, but nothing new can be added.',
   },
@@ -81,9 +81,7 @@ export const projects = {
   },
   tools: {
     title: 'Manage project',
-    summary: 'Overview, people, activities and exports',
-    overview: 'Overview',
-    overviewSummary: 'How {{project}} is going, and what needs you',
+    summary: 'People, activities and exports',
     activities: 'Activities',
     createQuestionnaire: 'Create questionnaire',
     createChallenge: 'Create challenge',
@@ -138,7 +136,7 @@ export const projects = {
   tryPartOfName: 'Check the spelling, or try a part of the name.',
   notAllowed: {
     title: 'Not open to you',
-    message: 'Your role or the project’s status doesn’t allow this.',
+    message: 'Your role or the status of the project doesn’t\u00A0allow\u00A0this.',
   },
   roleDescriptions: {
     member: 'Posts, answers questionnaires and invites others.',
@@ -154,12 +152,14 @@ export const projects = {
     chooseAnother: 'Choose another file',
     errors: {
       notGeoJson:
-        '{{file}} isn’t GeoJSON, or it’s incomplete. Export the boundary as GeoJSON (UTF-8) and try again.',
+        '{{file}} isn’t GeoJSON, or it’s cut off or has a typing error. Export the boundary as GeoJSON (UTF-8) and try again.',
       notWgs84:
         '{{file}} uses another coordinate system. Export it as WGS\u00A084 (EPSG:4326) and try again.',
       noAreas:
         '{{file}} has no closed outline. Export a layer with areas instead of points or lines.',
       fileTooLarge: '{{file}} is larger than {{limit}}\u00A0MB. Export only the area you need.',
+      invalidValue:
+        '{{file}} has a missing or wrong value at {{path}}. Export the boundary as GeoJSON again.',
     },
   },
   members: {

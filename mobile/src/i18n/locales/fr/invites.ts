@@ -18,8 +18,7 @@ export const invites = {
     share: 'Partager le lien',
   },
   title: 'Inviter des voisins',
-  explanation:
-    'Ce code QR, ce lien et ce code permettent de rejoindre le projet jusqu’au {{date}}.',
+  explanation: 'Valable pour tous jusqu’au {{date}}',
   qrCode: 'Code QR',
   draftNote: 'Ce lien fonctionnera dès la publication du projet.',
   share: 'Partager l’invitation',

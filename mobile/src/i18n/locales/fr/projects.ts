@@ -3,7 +3,6 @@ export const projects = {
     search: 'Chercher un projet par nom',
     joined: 'Vos projets',
     nearby: 'À proximité',
-    newest: 'Projets récents',
     insideZone: 'vous\u00A0y\u00A0êtes',
     locationTitle: 'Voyez ce qui est près de vous',
     locationMessage:
@@ -13,6 +12,7 @@ export const projects = {
     emptyMessage: 'Cherchez par nom pour voir plus loin, ou utilisez une invitation.',
     noMatchTitle: 'Aucun projet de ce nom',
     noMatchMessage: 'Essayez une partie du nom, ou utilisez votre invitation.',
+    discover: 'Projets à découvrir',
   },
   memberCount_one: '{{value}}\u00A0voisin',
   memberCount_other: '{{value}}\u00A0voisins',
@@ -36,7 +36,7 @@ export const projects = {
     closed: 'Clos',
   },
   statusDescriptions: {
-    draft: 'Seuls les organisateurs voient le projet et son contenu.',
+    draft: 'Seuls les organisateurs voient ce projet.',
     active: 'Tout le monde peut trouver le projet et y participer.',
     closed: 'Tout reste consultable, mais rien ne peut être ajouté.',
   },
@@ -82,9 +82,7 @@ export const projects = {
   },
   tools: {
     title: 'Gérer le projet',
-    summary: 'Aperçu, membres, activités et exports',
-    overview: 'Aperçu',
-    overviewSummary: 'Où en est {{project}} et ce qui vous attend',
+    summary: 'Membres, activités et exports',
     activities: 'Activités',
     createQuestionnaire: 'Créer un questionnaire',
     createChallenge: 'Créer un défi',
@@ -158,12 +156,14 @@ export const projects = {
     chooseAnother: 'Choisir un autre fichier',
     errors: {
       notGeoJson:
-        '{{file}} n’est pas un GeoJSON ou est incomplet. Exportez le contour en GeoJSON (UTF-8) et réessayez.',
+        '{{file}} n’est pas un GeoJSON, est incomplet ou contient une faute de frappe. Exportez le contour en GeoJSON (UTF-8) et réessayez.',
       notWgs84:
         '{{file}} utilise un autre système de coordonnées. Exportez-le en WGS\u00A084 (EPSG:4326) et réessayez.',
       noAreas:
         '{{file}} ne contient aucun contour fermé. Exportez une couche de surfaces plutôt que de points ou de lignes.',
       fileTooLarge: '{{file}} dépasse {{limit}}\u00A0Mo. N’exportez que la zone qu’il vous faut.',
+      invalidValue:
+        '{{file}} a une valeur absente ou incorrecte à l’emplacement {{path}}. Exportez de nouveau le contour en GeoJSON.',
     },
   },
   members: {

@@ -17,7 +17,7 @@ export const invites = {
     share: 'Link delen',
   },
   title: 'Buren uitnodigen',
-  explanation: 'Iedereen kan tot {{date}} meedoen met deze QR-code, link of code.',
+  explanation: 'Voor iedereen geldig tot {{date}}',
   qrCode: 'QR-code',
   draftNote: 'Deze link werkt zodra je het project publiceert.',
   share: 'Uitnodiging delen',

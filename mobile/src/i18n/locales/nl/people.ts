@@ -9,6 +9,7 @@ export const people = {
     emptyMessage: 'Deelnemers van projecten in de buurt staan hier als ze gevonden willen worden.',
     locationTitle: 'Ontmoet je buren',
     locationMessage: 'Met je globale locatie vinden we deelnemers van projecten in de buurt.',
+    allowLocation: 'Locatie toestaan',
   },
   profile: {
     contributions: 'Bijdragen',

@@ -3,7 +3,6 @@ export const projects = {
     search: 'Zoek projecten op naam',
     joined: 'Jouw projecten',
     nearby: 'In de buurt',
-    newest: 'Nieuwste projecten',
     insideZone: 'je\u00A0bent\u00A0hier',
     locationTitle: 'Zie wat dichtbij is',
     locationMessage: 'Zonder je locatie kun je zoeken op naam of een uitnodiging gebruiken.',
@@ -12,6 +11,7 @@ export const projects = {
     emptyMessage: 'Zoek op naam om verder weg te kijken, of gebruik een uitnodiging.',
     noMatchTitle: 'Geen project met die naam',
     noMatchMessage: 'Probeer een deel van de naam, of gebruik je uitnodiging.',
+    discover: 'Ontdek projecten',
   },
   memberCount_one: '{{value}}\u00A0buur',
   memberCount_other: '{{value}}\u00A0buren',
@@ -35,7 +35,7 @@ export const projects = {
     closed: 'Gesloten',
   },
   statusDescriptions: {
-    draft: 'Alleen organisatoren zien het project en wat erin staat.',
+    draft: 'Alleen organisatoren zien dit project.',
     active: 'Iedereen kan het project vinden en meedoen.',
     closed: 'Alles blijft te lezen, maar er kan niets meer bij.',
   },
@@ -81,9 +81,7 @@ export const projects = {
   },
   tools: {
     title: 'Project beheren',
-    summary: 'Overzicht, mensen, activiteiten en exports',
-    overview: 'Overzicht',
-    overviewSummary: 'Hoe het gaat met {{project}} en wat op je wacht',
+    summary: 'Mensen, activiteiten en exports',
     activities: 'Activiteiten',
     createQuestionnaire: 'Vragenlijst maken',
     createChallenge: 'Uitdaging maken',
@@ -157,13 +155,15 @@ export const projects = {
     chooseAnother: 'Ander bestand kiezen',
     errors: {
       notGeoJson:
-        '{{file}} is geen GeoJSON of is onvolledig. Exporteer de grens als GeoJSON (UTF-8) en probeer het opnieuw.',
+        '{{file}} is geen GeoJSON, is onvolledig of bevat een typfout. Exporteer de grens als GeoJSON (UTF-8) en probeer het opnieuw.',
       notWgs84:
         '{{file}} gebruikt een ander coördinatenstelsel. Exporteer het als WGS\u00A084 (EPSG:4326) en probeer het opnieuw.',
       noAreas:
         '{{file}} bevat geen gesloten omtrek. Exporteer een laag met vlakken in plaats van punten of lijnen.',
       fileTooLarge:
         '{{file}} is groter dan {{limit}}\u00A0MB. Exporteer alleen het gebied dat je nodig hebt.',
+      invalidValue:
+        'In {{file}} ontbreekt een waarde of klopt er een niet bij {{path}}. Exporteer de grens opnieuw als GeoJSON.',
     },
   },
   members: {
