@@ -16,7 +16,7 @@ import { PANEL_OVERLAP } from './MapPanel';
 import { createZoneLabelMarker } from './PrivacyZoneLabel';
 import { createPrivacyZoneSource, createTripSource } from './tripSources';
 
-const RECORDING_ZOOM = 14.6;
+const RECORDING_ZOOM = 14.4;
 
 type RecordingMapProps = Pick<RecorderState, 'earlierLine' | 'recentLine' | 'lastPoint'>;
 
@@ -74,5 +74,5 @@ export const RecordingMap = memo(function RecordingMapView({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  followButton: { position: 'absolute', right: spacing.lg, bottom: PANEL_OVERLAP + spacing.lg },
+  followButton: { position: 'absolute', right: spacing.lg, bottom: PANEL_OVERLAP + spacing.xxl },
 });

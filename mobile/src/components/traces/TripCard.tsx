@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTripFormatters } from '../../hooks/traces/useTripFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,6 +9,7 @@ import { joinFacts } from '../../i18n/formatters';
 import { getDurationMs } from '../../location/tripTotals';
 import { traceUploadKind } from '../../store/outbox/traceKinds';
 import type { Trip } from '../../store/traces/tripHistory';
+import { spacing } from '../../styles/tokens';
 import { Badge } from '../common/Badge';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -31,7 +32,7 @@ export function TripCard({ trip }: { trip: Trip }) {
   const feeling = trip.tripAnswer?.feeling;
 
   return (
-    <SurfaceCard>
+    <SurfaceCard style={styles.card}>
       <ListRow
         title={formatTripTitle(trip)}
         subtitle={joinFacts(
@@ -66,3 +67,7 @@ export function TripCard({ trip }: { trip: Trip }) {
     </SurfaceCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md, paddingLeft: spacing.md },
+});

@@ -52,7 +52,7 @@ export function TripForm({ recording, points, totals, notice }: TripFormProps) {
   });
 
   async function saveWithAnswer(tripAnswer: TripAnswer | null) {
-    const trace = { id: recording.id, mode: recording.mode, segments: line.shared, tripAnswer };
+    const trace = { id: recording.id, mode: recording.mode, segments: [points], tripAnswer };
     await saveTrip(account, { trace, totals }, formatTripTitle(trace));
     showToast(t('questions.saved'));
     allowRemoval();

@@ -13,7 +13,7 @@ export const PATTERN_VIEWS = ['heat', 'feeling'] as const;
 export type PatternView = (typeof PATTERN_VIEWS)[number];
 
 /** The smallest radius at which neighbouring cells blend into an even line. */
-const HEAT_RADIUS_M = 80;
+const HEAT_RADIUS_M = 72;
 const FEELING_RADIUS_M = 23;
 /** Keeps the hottest colour for a busy street, instead of giving it to the only street. */
 const MIN_HEAT_SCALE_COUNT = 10;
@@ -39,7 +39,7 @@ export function createHeatSource(cells: PatternCollection): MapSource {
 
   const paint = {
     'heatmap-radius': scaleWithZoom(HEAT_RADIUS_M, cells),
-    'heatmap-intensity': 1.6,
+    'heatmap-intensity': 1.8,
     'heatmap-opacity': 0.85,
     'heatmap-weight': interpolateLinearly(
       ['get', 'personCount'],
@@ -79,7 +79,7 @@ export function createFeelingSource(cells: PatternCollection, { colors }: Theme)
 
 export function createOwnTripSource(trips: Trip[], { colors }: Theme): MapSource {
   const lines = trips.flatMap(trip => trip.outline);
-  const paint = { 'line-color': colors.text, 'line-width': 1.5 };
+  const paint = { 'line-color': colors.text, 'line-width': 1.5, 'line-opacity': 0.75 };
 
   return {
     id: 'own-trips',

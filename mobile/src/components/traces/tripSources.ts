@@ -7,8 +7,9 @@ import type { Feature } from 'geojson';
 import type { TripLine } from '../../location/liveLine';
 import { getTrimmingCircle } from '../../location/privacyZones';
 import type { Circle, ZoneGeometry } from '../../location/privacyZones';
-import type { MapCamera, MapInsets, MapSource } from '../../platform/maps';
+import type { MapCamera, MapSource } from '../../platform/maps';
 import type { Theme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
 import { MAP_PADDING } from '../map/mapCameras';
 import { createFeature, createFeatureCollection } from '../map/mapSources';
 
@@ -83,6 +84,8 @@ export function createPrivacyZoneSource(zones: ZoneGeometry[], { colors }: Theme
   };
 }
 
-export function createSourceCamera(source: MapSource, padding: MapInsets = MAP_PADDING): MapCamera {
+/** The extra padding keeps the features clear of the map's logo. */
+export function createSourceCamera(source: MapSource): MapCamera {
+  const padding = { ...MAP_PADDING, bottom: MAP_PADDING.bottom + spacing.md };
   return { bounds: bbox(source.data) as BoundingBox, padding };
 }

@@ -8,9 +8,16 @@ export function useCurrentTimeMs(): number {
   const { clock } = usePlatform();
   const [timeMs, setTimeMs] = useState(clock.getTimeMs);
 
-  useEffect(
-    () => clock.startTimer(() => setTimeMs(clock.getTimeMs()), SECOND_MS - (timeMs % SECOND_MS)),
-    [clock, timeMs],
-  );
+  useEffect(() => {
+    let cancelTimer = clock.startTimer(updateTime, SECOND_MS);
+
+    function updateTime() {
+      const nowMs = clock.getTimeMs();
+      setTimeMs(nowMs);
+      cancelTimer = clock.startTimer(updateTime, SECOND_MS - (nowMs % SECOND_MS));
+    }
+    return () => cancelTimer();
+  }, [clock]);
+
   return timeMs;
 }

@@ -13,7 +13,7 @@ const DEFAULT_RADIUS_M = 200;
 
 /** Returns the form of the zone `zoneId`, or of a new zone, with the fields it cannot change. */
 export function usePrivacyZoneForm(zoneId: string | undefined) {
-  const { t } = useTranslation(['traces', 'common']);
+  const { t } = useTranslation('traces');
   const { random } = usePlatform();
   const position = usePosition();
   const zones = usePrivacyZones();
@@ -30,7 +30,7 @@ export function usePrivacyZoneForm(zoneId: string | undefined) {
   );
 
   const form = useForm<PrivacyZoneInput>({
-    resolver: useSchemaResolver(privacyZoneInputSchema, { center: t('common:location.placePin') }),
+    resolver: useSchemaResolver(privacyZoneInputSchema, { center: t('zones.centerRequired') }),
     defaultValues: { label, center, radiusM },
   });
   return { id, offset, form };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components/common/ChipGroup';
+import { IconButton } from '../../components/common/IconButton';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -34,6 +35,7 @@ export function PatternsScreen({ route }: ScreenProps<'Patterns'>) {
   const theme = useTheme();
   const [mode, setMode] = useState<TraceMode>();
   const [view, setView] = useState<PatternView>('heat');
+  const [areOwnTripsShown, setAreOwnTripsShown] = useState(true);
 
   const { data: project } = useGetProjectQuery(route.params?.projectId ?? skipToken);
   const { bounds, mapProps } = usePatternMap(project?.zone);
@@ -50,8 +52,8 @@ export function PatternsScreen({ route }: ScreenProps<'Patterns'>) {
   );
   const ownTripSource = useMemo(() => {
     const trips = months.flatMap(month => month.trips).filter(trip => !mode || trip.mode === mode);
-    return createOwnTripSource(trips, theme);
-  }, [months, mode, theme]);
+    return createOwnTripSource(areOwnTripsShown ? trips : [], theme);
+  }, [months, mode, areOwnTripsShown, theme]);
 
   const modeOptions = [
     { value: undefined, label: t('common:all') },
@@ -81,6 +83,16 @@ export function PatternsScreen({ route }: ScreenProps<'Patterns'>) {
             onChange={setMode}
           />
         </View>
+        {months.length > 0 && (
+          <View style={styles.ownTripButton}>
+            <IconButton
+              variant="floating"
+              icon={areOwnTripsShown ? 'person' : 'person-outline'}
+              label={t(areOwnTripsShown ? 'patterns.hideOwnTrips' : 'patterns.showOwnTrips')}
+              onPress={() => setAreOwnTripsShown(!areOwnTripsShown)}
+            />
+          </View>
+        )}
       </View>
       <MapPanel style={styles.panel}>
         <SegmentedControl
@@ -102,6 +114,7 @@ export function PatternsScreen({ route }: ScreenProps<'Patterns'>) {
 const styles = StyleSheet.create({
   map: { flex: 1 },
   filters: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
+  ownTripButton: { position: 'absolute', right: spacing.lg, bottom: PANEL_OVERLAP + spacing.xxl },
   // A height that followed the content would resize the map, which would change the content.
   panel: { height: '38%' },
 });

@@ -7,8 +7,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { DeliveryStatus } from '../../components/states/DeliveryStatus';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
-import { DeviceOnlyBanner } from '../../components/traces/DeviceOnlyBanner';
+import { PRIVACY_ZONE_PIN } from '../../components/traces/appearances';
 import { SharingCard } from '../../components/traces/SharingCard';
 import { TrimmingBanner } from '../../components/traces/TrimmingBanner';
 import { TripAnswerCard } from '../../components/traces/TripAnswerCard';
@@ -45,7 +46,11 @@ function TripContent({ trip: { id, segments, totals, tripAnswer } }: { trip: Tri
       {segments.length > 0 ? (
         <SharingCard line={line} totalDistanceM={totals.distanceM} mapHeight={280} />
       ) : (
-        <DeviceOnlyBanner message={t('sharing.deviceOnlyMessage')} />
+        <EmptyView
+          {...PRIVACY_ZONE_PIN}
+          title={t('sharing.deviceOnly')}
+          message={t('sharing.deviceOnlyMessage')}
+        />
       )}
       {tripAnswer && <TripAnswerCard answer={tripAnswer} />}
     </ScrollContent>

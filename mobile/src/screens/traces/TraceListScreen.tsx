@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/common/IconButton';
+import { IconTile } from '../../components/common/IconTile';
+import { ListCard } from '../../components/common/ListCard';
 import { Section } from '../../components/common/Section';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { EmptyView } from '../../components/states/EmptyView';
 import { MODE_ICONS, PRIVACY_ZONE_PIN } from '../../components/traces/appearances';
 import { MonthFigures } from '../../components/traces/MonthFigures';
 import { MonthHeading } from '../../components/traces/MonthHeading';
@@ -69,10 +70,10 @@ export function TraceListScreen() {
           </View>
         }
         emptyView={
-          <EmptyView
-            icon={MODE_ICONS.walk}
+          <ListCard
+            leading={<IconTile icon={MODE_ICONS.walk} />}
             title={t('history.emptyTitle')}
-            message={t('history.emptyMessage')}
+            subtitle={t('history.emptyMessage')}
           />
         }
       />

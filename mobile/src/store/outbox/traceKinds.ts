@@ -1,9 +1,8 @@
 import type { TraceInput } from '@nabura/domain/traces';
 
-import { trimSegments } from '../../location/trimming';
 import type { TripTotals } from '../../location/tripTotals';
 import { LOCAL_TRIP_COLLECTION, storeLocalTrip } from '../traces/localTrips';
-import { PRIVACY_ZONE_COLLECTION } from '../traces/privacyZoneStorage';
+import { trimAtCurrentZones } from '../traces/privacyZoneStorage';
 import { addCachedTrace, invalidateTraceQueries, replaceCachedTrace } from '../traces/traceCache';
 import { deleteTrace, postTrace } from '../traces/traceRequests';
 import { trimEarlierUploads, trimUploadedTrace } from '../traces/uploadTrimming';
@@ -24,8 +23,7 @@ export const traceUploadKind: OutboxKind<TraceUpload> = {
     const { dispatch, storage } = context;
 
     // A zone can be added while the item waits, so every attempt trims again.
-    const zones = storage.getCollection(PRIVACY_ZONE_COLLECTION).listRecords();
-    const segments = trimSegments(trace.segments, zones).shared;
+    const segments = trimAtCurrentZones(storage, trace.segments).shared;
     const isDeviceOnly = segments.length === 0;
     const storedTrace = isDeviceOnly ? null : await dispatch(postTrace({ ...trace, segments }));
     await storeLocalTrip(storage, trace, { totals, isDeviceOnly });

@@ -1,5 +1,9 @@
+import type { TraceSegment } from '@nabura/domain/traces';
+
 import type { PrivacyZone } from '../../location/privacyZones';
-import type { CollectionDefinition } from '../../offline/recordStorage';
+import { trimSegments } from '../../location/trimming';
+import type { TrimmingResult } from '../../location/trimming';
+import type { CollectionDefinition, RecordStorage } from '../../offline/recordStorage';
 import type { Cursor } from '../paging';
 
 export interface StoredPrivacyZone extends PrivacyZone {
@@ -20,3 +24,10 @@ export const ZONE_OFFER_COLLECTION: CollectionDefinition<true> = {
   name: 'privacyZoneOffer',
   isKeptAfterSignOut: true,
 };
+
+export function trimAtCurrentZones(
+  storage: RecordStorage,
+  segments: TraceSegment[],
+): TrimmingResult {
+  return trimSegments(segments, storage.getCollection(PRIVACY_ZONE_COLLECTION).listRecords());
+}

@@ -3,11 +3,10 @@ import type { TracePoint } from '@nabura/domain/traces';
 import { EMPTY_LINE, extendLine } from '../../location/liveLine';
 import type { TripLine } from '../../location/liveLine';
 import { createSampler } from '../../location/sampling';
-import { trimSegments } from '../../location/trimming';
 import type { RecordStorage } from '../../offline/recordStorage';
 import type { LocationSample } from '../../platform/location';
 import { createEmitter } from '../../platform/subscriptions';
-import { PRIVACY_ZONE_COLLECTION } from './privacyZoneStorage';
+import { trimAtCurrentZones } from './privacyZoneStorage';
 import { removeRecordedPoints, storeChunk } from './recordingStorage';
 
 /** A sample stores and draws the current chunk only, so its cost does not grow with the trip. */
@@ -40,7 +39,6 @@ export type Recorder = ReturnType<typeof createRecorder>;
 
 /** Turns the samples of one recording into stored points and a live line. */
 export function createRecorder(storage: RecordStorage, recordingId: string, startTimeMs: number) {
-  const zones = storage.getCollection(PRIVACY_ZONE_COLLECTION);
   const sampler = createSampler(startTimeMs);
   const changes = createEmitter();
 
@@ -71,7 +69,7 @@ export function createRecorder(storage: RecordStorage, recordingId: string, star
     }
 
     chunkPoints = [...chunkPoints, point];
-    const recentLine = trimSegments([[...precedingPoints, ...chunkPoints]], zones.listRecords());
+    const recentLine = trimAtCurrentZones(storage, [[...precedingPoints, ...chunkPoints]]);
     state = { ...state, firstPoint: state.firstPoint ?? point, lastPoint: point, recentLine };
     return storeChunk(storage, { recordingId, index: chunkIndex, points: chunkPoints });
   }

@@ -3,18 +3,23 @@ import { enqueueEntry } from '../outbox/outboxKind';
 import { traceDeletionKind, traceUploadKind } from '../outbox/traceKinds';
 import type { TraceUpload } from '../outbox/traceKinds';
 import { storeLocalTrip } from './localTrips';
+import { trimAtCurrentZones } from './privacyZoneStorage';
 import { removeRecording } from './recordingStorage';
 
-/** Queues the trimmed trace, unless nothing is left of it, and then erases the raw points. */
+/** Trims the trace, queues it unless nothing is left of it, and then erases the raw points. */
 export async function saveTrip(
   { outbox, storage }: Account,
-  upload: TraceUpload,
+  { trace: rawTrace, totals }: TraceUpload,
   title: string,
 ): Promise<void> {
-  const { trace, totals } = upload;
+  const trace = { ...rawTrace, segments: trimAtCurrentZones(storage, rawTrace.segments).shared };
 
   if (trace.segments.length > 0) {
-    await enqueueEntry(outbox, traceUploadKind, { id: trace.id, payload: upload, title });
+    await enqueueEntry(outbox, traceUploadKind, {
+      id: trace.id,
+      payload: { trace, totals },
+      title,
+    });
   } else {
     await storeLocalTrip(storage, trace, { totals, isDeviceOnly: true });
   }

@@ -1,9 +1,8 @@
 import type { Trace } from '@nabura/domain/traces';
 
-import { trimSegments } from '../../location/trimming';
 import type { SendContext } from '../outbox/outboxKind';
 import { storeLocalTrip } from './localTrips';
-import { PRIVACY_ZONE_COLLECTION } from './privacyZoneStorage';
+import { PRIVACY_ZONE_COLLECTION, trimAtCurrentZones } from './privacyZoneStorage';
 import { replaceCachedTrace } from './traceCache';
 import { deleteTrace, fetchTrace, fetchTracePage, putTrace } from './traceRequests';
 
@@ -12,8 +11,7 @@ export async function trimUploadedTrace(
   trace: Trace,
   { dispatch, storage }: SendContext,
 ): Promise<Trace | null> {
-  const zones = storage.getCollection(PRIVACY_ZONE_COLLECTION).listRecords();
-  const { shared, hidden } = trimSegments(trace.segments, zones);
+  const { shared, hidden } = trimAtCurrentZones(storage, trace.segments);
   if (hidden.length === 0) {
     return trace;
   }

@@ -20,6 +20,8 @@ export const traces = {
     zoomTitle: 'Zoome hinein, um Muster zu sehen',
     zoomMessage: 'Muster werden Straße für Straße gezeichnet.',
     exportHint: 'Das Projektgebiet, als GeoJSON',
+    hideOwnTrips: 'Meine Wege ausblenden',
+    showOwnTrips: 'Meine Wege einblenden',
   },
   start: {
     walk: 'Losgehen',
@@ -196,5 +198,6 @@ export const traces = {
     trimmingTitle: 'Frühere Wege sind noch nicht gekürzt',
     trimmingMessage: 'Das geschieht von selbst, solange die App geöffnet und online ist.',
     saveAndStart: 'Speichern und starten',
+    centerRequired: 'Wähle die Mitte der Zone',
   },
 };

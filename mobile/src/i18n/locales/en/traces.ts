@@ -20,6 +20,8 @@ export const traces = {
     zoomTitle: 'Zoom in to see patterns',
     zoomMessage: 'Patterns are drawn street by street.',
     exportHint: 'The project area, as GeoJSON',
+    hideOwnTrips: 'Hide my trips',
+    showOwnTrips: 'Show my trips',
   },
   start: {
     walk: 'Start walk',
@@ -195,5 +197,6 @@ export const traces = {
     trimmingTitle: 'Earlier trips aren’t trimmed yet',
     trimmingMessage: 'This finishes by itself while the app is open and online.',
     saveAndStart: 'Save and start',
+    centerRequired: 'Choose the centre of the zone',
   },
 };

@@ -20,6 +20,8 @@ export const traces = {
     zoomTitle: 'Zoomez pour voir les flux',
     zoomMessage: 'Les flux se dessinent rue par rue.',
     exportHint: 'La zone du projet, en GeoJSON',
+    hideOwnTrips: 'Masquer mes trajets',
+    showOwnTrips: 'Afficher mes trajets',
   },
   start: {
     walk: 'Marcher',
@@ -196,5 +198,6 @@ export const traces = {
     trimmingTitle: 'Vos trajets précédents restent à couper',
     trimmingMessage: 'Cela se fait tout seul tant que l’appli est ouverte et connectée.',
     saveAndStart: 'Enregistrer et démarrer',
+    centerRequired: 'Choisissez le centre de la zone',
   },
 };

@@ -20,6 +20,8 @@ export const traces = {
     zoomTitle: 'Zoom in om patronen te zien',
     zoomMessage: 'Patronen worden per straat getekend.',
     exportHint: 'Het projectgebied, als GeoJSON',
+    hideOwnTrips: 'Mijn tochten verbergen',
+    showOwnTrips: 'Mijn tochten tonen',
   },
   start: {
     walk: 'Wandelen',
@@ -196,5 +198,6 @@ export const traces = {
     trimmingTitle: 'Eerdere tochten zijn nog niet bijgeknipt',
     trimmingMessage: 'Dit gaat vanzelf zolang de app open en online is.',
     saveAndStart: 'Opslaan en starten',
+    centerRequired: 'Kies het midden van de zone',
   },
 };
