@@ -1,9 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createComment } from '../factories/contributions';
-import { launchOnSettings, sendSupportMessage } from '../support/accountSteps';
+import {
+  launchOnSettings,
+  openSettings,
+  sendSupportMessage,
+  signOutInApp,
+} from '../support/accountSteps';
 import { changeDevice, launchApp } from '../support/app';
-import { pressButton, pressControl } from '../support/interactions';
+import { launchAsMember, postContribution } from '../support/contributionSteps';
+import { enterText, openTab, pressButton, pressControl } from '../support/interactions';
+import { signInInApp } from '../support/onboardingSteps';
 
 async function confirmDeletion() {
   await pressButton('Delete my account');
@@ -110,5 +117,63 @@ describe('sign-out', () => {
     await pressButton('Sign out');
 
     expect(await screen.findByText(/^1 item hasn’t been sent. It waits here/)).toBeOnTheScreen();
+  });
+});
+
+describe('another account on the same phone', () => {
+  const ZONE_LABEL = 'Allotment';
+  const REPORT_TITLE = 'Losse stoeptegel';
+
+  /** The member sets a privacy zone, queues a report offline and signs out. The organiser signs in. */
+  async function switchToOrganiser() {
+    const fixture = await launchAsMember();
+    const { server, platform, organiser } = fixture;
+
+    await changeDevice(() => platform.network.setOnline(false));
+    await postContribution('Report', REPORT_TITLE);
+    await pressButton('Back');
+
+    await openSettings();
+    await pressButton('Privacy zones');
+    await pressButton('Add a privacy zone');
+    await enterText('Name', ZONE_LABEL);
+    await pressButton('Save');
+    await screen.findByText('Privacy zone saved');
+    await pressButton('Back');
+    await signOutInApp();
+
+    await changeDevice(() => platform.network.setOnline(true));
+    await signInInApp(server, organiser.user.email);
+    await screen.findByText('Nothing here yet');
+    return fixture;
+  }
+
+  test('sees no profile, unsent item or privacy zone of the previous account', async () => {
+    await switchToOrganiser();
+
+    await openTab('Me');
+    await screen.findByText('Everything has been sent');
+    expect(screen.queryByText('Robin Visser')).toBeNull();
+    expect(screen.queryByText(REPORT_TITLE)).toBeNull();
+
+    await pressButton('Settings');
+    await pressButton('Privacy zones');
+    await screen.findByText('Keep your home off the map');
+    expect(screen.queryByText(ZONE_LABEL)).toBeNull();
+  });
+
+  test('leaves the queued report to be sent by its author', async () => {
+    const { server, platform, member } = await switchToOrganiser();
+    await openSettings();
+    await signOutInApp();
+    expect(platform.network.listRequests('POST', '/contributions')).toEqual([]);
+
+    await signInInApp(server, member.user.email);
+
+    await waitFor(() =>
+      expect(server.tables.contributions).toMatchObject([
+        { title: REPORT_TITLE, authorId: member.user.id },
+      ]),
+    );
   });
 });
