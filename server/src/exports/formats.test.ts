@@ -14,7 +14,7 @@ import { generateXlsx } from './xlsx';
 const FORMULA_START_PATTERN = /^[=+\-@]/;
 
 const textArbitrary = fc
-  .array(fc.constantFrom(...'=+-@"\',;<>&\n aé🌳1'), { minLength: 1 })
+  .array(fc.constantFrom(...'=+-@"\',;<>&\n aé🌳'), { minLength: 1 })
   .map(characters => characters.join('').trim())
   .filter(value => value !== '');
 const cellsArbitrary = fc.array(fc.oneof(textArbitrary, fc.integer()), {
@@ -47,6 +47,14 @@ test('CSV returns every cell, with an apostrophe before text that starts like a 
   });
 
   await fc.assert(property);
+});
+
+test('CSV marks text that a spreadsheet would turn into another number or a date', async () => {
+  const cells = ['0612345678', '1-2', '12E3', '12', '12a'];
+
+  const csv = await text(generateCsv(buildTable(cells.length, () => [cells])));
+
+  expect(parse(csv, { bom: true })[1]).toEqual(["'0612345678", "'1-2", "'12E3", '12', '12a']);
 });
 
 test('xlsx returns every cell with its type, in its column', async () => {
