@@ -10,7 +10,7 @@ import { projectKind } from '../../store/outbox/projectKinds';
 import { useAsyncAction } from '../useAsyncAction';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useFormDraft } from '../useFormDraft';
-import { useOutboxHold, useOutboxItem } from '../useOutbox';
+import { useEnqueue, useOutboxHold, useOutboxItem } from '../useOutbox';
 import { useSchemaResolver } from '../useSchemaResolver';
 import { useCollection } from '../useStoredRecords';
 import { useSubmitToOutbox } from '../useSubmitToOutbox';
@@ -27,6 +27,7 @@ const DETAILS_COLLECTION: CollectionDefinition<ProjectDetails> = {
 export function useCreateProjectForm(unsentProjectId: string | undefined) {
   const navigation = useNavigation();
   const { random } = usePlatform();
+  const enqueueProject = useEnqueue(projectKind);
   const submitProject = useSubmitToOutbox(projectKind);
   const [id] = useState(() => unsentProjectId ?? random.createUuid());
   const draftId = unsentProjectId ?? NEW_PROJECT_DRAFT_ID;
@@ -35,7 +36,7 @@ export function useCreateProjectForm(unsentProjectId: string | undefined) {
   const { title, description, isProfessional } =
     useOutboxItem(projectKind, unsentProjectId)?.payload ?? EMPTY_DETAILS;
   const { zone, isZoneChanged, removeZone } = useProjectFormZone(unsentProjectId);
-  useOutboxHold(id);
+  useOutboxHold(draftId);
 
   const form = useForm({
     resolver: useSchemaResolver(projectDetailsSchema),
@@ -54,7 +55,9 @@ export function useCreateProjectForm(unsentProjectId: string | undefined) {
       }
 
       const payload = { ...details, id, zone, status: 'draft' } as const;
-      const outcome = await submitProject({ id, title: details.title, payload });
+      // An unsent project is held until the form closes, so there is no attempt to wait for.
+      const saveProject = unsentProjectId ? enqueueProject : submitProject;
+      const outcome = await saveProject({ id, title: details.title, payload });
 
       allowRemoval();
       if (outcome === 'sent') {
