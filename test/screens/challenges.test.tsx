@@ -34,7 +34,7 @@ test('shows the goal, the dates and the progress', async () => {
   await openChallenge(member);
 
   expect(await screen.findByText('10 Jan – 17 Jan')).toBeOnTheScreen();
-  expect(screen.getByText('4 places · 6 days left')).toBeOnTheScreen();
+  expect(screen.getByText('Goal: 4 places · 6 days left')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Your progress' })).toHaveAccessibilityValue({
     now: 25,
   });
@@ -106,7 +106,7 @@ test('opens a new challenge after publishing it', async () => {
   await pressButton('Publish');
 
   await screen.findByRole('button', { name: 'Join the challenge' });
-  expect(screen.getByText('20 km traced · 14 days left')).toBeOnTheScreen();
+  expect(screen.getByText('Goal: 20 km traced · 14 days left')).toBeOnTheScreen();
 });
 
 test.each(['1.000', '0'])('explains why the goal %p is refused', async text => {

@@ -161,7 +161,7 @@ describe('a new event', () => {
     await changeDevice(() => platform.network.setOnline(false));
 
     await pressButton('Publish');
-    await screen.findByText(/^Saved on your phone/);
+    await screen.findByText('Waiting to send');
     await changeDevice(() => platform.network.setOnline(true));
 
     expect(await screen.findByRole('button', { name: /Night walk/ })).toBeOnTheScreen();

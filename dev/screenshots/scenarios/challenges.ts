@@ -1,4 +1,4 @@
-import { CHALLENGES } from '../../seed/activities';
+import { CHALLENGES, EVENTS } from '../../seed/activities';
 import { PROJECTS } from '../../seed/projects';
 import { getSeedId } from '../../seed/seedIds';
 import type { Scenario } from '../scenario';
@@ -13,7 +13,7 @@ export const scenarios: Scenario[] = [
     login: 'resident',
     run: async ({ capture, openLink }) => {
       await openLink('nabura://challenges');
-      await capture('Your challenges');
+      await capture('My challenges');
       await openLink(getChallengeLink(CHALLENGES.distance));
       await capture('Challenge, not joined');
       await openLink(getChallengeLink(CHALLENGES.places));
@@ -27,10 +27,21 @@ export const scenarios: Scenario[] = [
     login: 'surveyor',
     run: async ({ capture, holdRequests, openLink }) => {
       await openLink('nabura://challenges');
-      await capture('Your challenges, empty');
+      await capture('My challenges, empty');
       await holdRequests('/challenges/*');
       await openLink(getChallengeLink(CHALLENGES.places));
       await capture('Challenge, loading');
+    },
+  },
+  {
+    name: 'Delete a challenge',
+    login: 'organiser',
+    run: async ({ t, capture, openLink, tapControl }) => {
+      await openLink(getChallengeLink(CHALLENGES.places));
+      await tapControl(t('actions.more'));
+      await capture('Challenge, organiser’s menu');
+      await tapControl(t('challenges:delete.action'));
+      await capture('Delete a challenge');
     },
   },
   {
@@ -38,7 +49,9 @@ export const scenarios: Scenario[] = [
     login: 'organiser',
     run: async ({ t, capture, fillField, openLink, scrollToText, setDeviceState, tapControl }) => {
       await openLink(`nabura://project/${PROJECTS.molenbuurt.id}`);
-      await scrollToText(t('challenges:title'));
+      await scrollToText(EVENTS.planting.title);
+      await capture('Challenges and events of a project');
+
       await openLink(`nabura://challenges?projectId=${PROJECTS.molenbuurt.id}`);
       await tapControl(t('challenges:form.createTitle'));
       await capture('New challenge');
@@ -52,10 +65,6 @@ export const scenarios: Scenario[] = [
       await setDeviceState({ isOnline: false });
       await tapControl(t('events:form.publish'));
       await capture('Challenge, waiting to send');
-
-      await tapControl(t('actions.back'));
-      await scrollToText(CHALLENGES.places.title);
-      await capture('Challenges and events of a project');
     },
   },
 ];

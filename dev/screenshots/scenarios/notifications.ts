@@ -9,6 +9,7 @@ export const scenarios: Scenario[] = [
     name: 'Updates',
     login: 'resident',
     deviceState: { notificationPermission: 'granted' },
+    prepare: phone => phone.stubResponse('/me/notifications/read-marker', {}),
     run: async ({ t, capture, page, tapControl }) => {
       await capture('Unread badge');
       await tapControl(t('notifications:title'));
@@ -37,7 +38,7 @@ export const scenarios: Scenario[] = [
     deviceState: { notificationPermission: 'granted' },
     run: async ({ t, capture, setDeviceState, waitForText }) => {
       await waitForText(EVENTS.breakfast.title);
-      await setDeviceState({ position: LANDMARKS.school });
+      await setDeviceState({ position: LANDMARKS.sportsGround });
       await waitForText(t('notifications:zoneAlert.body'));
       await capture('Zone alert');
     },

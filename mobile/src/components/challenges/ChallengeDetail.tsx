@@ -1,6 +1,7 @@
 import { applyParticipation, isChallengeCompleted } from '@nabura/domain/challenges';
 import type { Challenge } from '@nabura/domain/challenges';
 import { hasEnded } from '@nabura/domain/periods';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,6 @@ import { spacing } from '../../styles/tokens';
 import { OrganisingProjectRow } from '../activities/OrganisingProjectRow';
 import { ProjectAccessBanner } from '../activities/ProjectAccessBanner';
 import { AppText } from '../common/AppText';
-import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -42,7 +42,10 @@ export function ChallengeDetail({ challenge: fetchedChallenge, onRefresh }: Chal
   const { goalText, timingText } = useChallengeTexts(challenge);
   const actions = useChallengeActions(challenge);
   const refreshControl = useRefreshControl(onRefresh);
+
   const { startsAt, endsAt } = challenge;
+  const isOver = hasEnded(challenge, clock.getTimeMs());
+  const dateOptions = isSameYear(startsAt, endsAt) ? undefined : ({ year: 'numeric' } as const);
 
   return (
     <>
@@ -64,18 +67,14 @@ export function ChallengeDetail({ challenge: fetchedChallenge, onRefresh }: Chal
             {challenge.title}
           </AppText>
           <AppText variant="bodyStrong" tone="challenge" align="center">
-            {joinFacts(goalText, timingText)}
+            {joinFacts(t('goalLabel', { goal: goalText }), timingText)}
           </AppText>
         </View>
-        {hasEnded(challenge, clock.getTimeMs()) ? (
-          <Banner tone="neutral" icon="time-outline" title={t('endedNotice')} />
-        ) : (
-          <ProjectAccessBanner access={challenge.projectAccess} />
-        )}
+        {!isOver && <ProjectAccessBanner access={challenge.projectAccess} />}
         <ChallengeProgressCard challenge={challenge} />
         <ListRow
-          title={`${formatDate(startsAt)} – ${formatDate(endsAt)}`}
-          subtitle={t('endTime', { time: formatTime(endsAt) })}
+          title={`${formatDate(startsAt, dateOptions)} – ${formatDate(endsAt, dateOptions)}`}
+          subtitle={t(isOver ? 'endedTime' : 'endTime', { time: formatTime(endsAt) })}
           leading={<IconTile icon="calendar-outline" tone="challenge" />}
         />
         <OrganisingProjectRow activity={challenge} />
@@ -88,5 +87,5 @@ export function ChallengeDetail({ challenge: fetchedChallenge, onRefresh }: Chal
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs },
+  summary: { gap: spacing.xs, marginBottom: spacing.sm },
 });

@@ -2,11 +2,15 @@ import type { EventSummary } from '@nabura/domain/events';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactElement } from 'react';
 
+import { useUnsentCards } from '../../hooks/activities/useUnsentCards';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProjectSubscription } from '../../hooks/useRealtime';
 import { useListEventsInfiniteQuery } from '../../store/eventsApi';
 import type { EventListSource } from '../../store/eventsApi';
+import { eventKind } from '../../store/outbox/activityKinds';
 import { listPagedItems } from '../../store/paging';
+import { EVENT_APPEARANCE } from '../activities/activityAppearances';
+import { CardStack } from '../activities/CardStack';
 import { Section } from '../common/Section';
 import { PagedList } from '../layout/PagedList';
 import { EventCard } from './EventCard';
@@ -22,6 +26,8 @@ export function EventAgenda({ source, emptyView }: EventAgendaProps) {
   const { formatDate } = useFormatters();
   const query = useListEventsInfiniteQuery(source);
   const events = listPagedItems(query.currentData);
+  const projectId = source.scope === 'project' ? source.projectId : undefined;
+  const unsentCards = useUnsentCards(eventKind, projectId, EVENT_APPEARANCE);
   useProjectSubscription(events.map(event => event.projectId));
 
   function renderEvent({ item, index }: { item: EventSummary; index: number }) {
@@ -37,5 +43,12 @@ export function EventAgenda({ source, emptyView }: EventAgendaProps) {
     );
   }
 
-  return <PagedList query={query} renderItem={renderEvent} emptyView={emptyView} />;
+  return (
+    <PagedList
+      query={query}
+      renderItem={renderEvent}
+      ListHeaderComponent={unsentCards.length > 0 ? <CardStack>{unsentCards}</CardStack> : null}
+      emptyView={emptyView}
+    />
+  );
 }

@@ -10,7 +10,7 @@ import { useOutboxItems } from '../useOutbox';
 /** Returns a card for each event or challenge of the project that is still in the outbox. */
 export function useUnsentCards<Input extends { projectId: string; title: string }>(
   kind: OutboxKind<Input>,
-  projectId: string,
+  projectId: string | undefined,
   appearance: PinAppearance,
 ): ReactElement[] {
   return useOutboxItems(kind)

@@ -1,4 +1,5 @@
 import { ChallengeDetail } from '../../components/challenges/ChallengeDetail';
+import { ChallengeSkeleton } from '../../components/challenges/ChallengeSkeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { QueryView } from '../../components/states/QueryView';
@@ -10,7 +11,11 @@ export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>)
 
   return (
     <Screen>
-      <QueryView query={query} placeholderHeader={<ScreenHeader />}>
+      <QueryView
+        query={query}
+        skeleton={<ChallengeSkeleton />}
+        placeholderHeader={<ScreenHeader />}
+      >
         {challenge => <ChallengeDetail challenge={challenge} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>

@@ -1,7 +1,7 @@
 export const challenges = {
   title: 'Challenges',
   detailTitle: 'Challenge',
-  ownTitle: 'Deine Challenges',
+  ownTitle: 'Meine Challenges',
   empty: {
     title: 'Noch keine Challenges',
     message: 'Projekte setzen kleine gemeinsame Ziele, etwa fünf Lieblingsorte einzutragen.',
@@ -42,7 +42,6 @@ export const challenges = {
     title: 'Du hast es geschafft!',
     message: 'Danke, dass du dein Viertel voranbringst.',
   },
-  endedNotice: 'Diese Challenge ist beendet',
   group: {
     title: 'Gemeinsam',
     participants_one: 'macht mit',
@@ -72,4 +71,6 @@ export const challenges = {
     targetError: 'Gib eine ganze Zahl von 1 bis {{limit}} ein',
   },
   endTime: 'Endet um {{time}} Uhr',
+  endedTime: 'Endete um {{time}} Uhr',
+  goalLabel: 'Ziel: {{goal}}',
 };

@@ -1,7 +1,7 @@
 export const events = {
   title: 'Veranstaltungen',
   badge: 'Veranstaltung',
-  ownTitle: 'Deine Veranstaltungen',
+  ownTitle: 'Meine Veranstaltungen',
   filters: {
     label: 'Veranstaltungen anzeigen',
     upcoming: 'Demnächst',

@@ -1,7 +1,7 @@
 export const challenges = {
   title: 'Challenges',
   detailTitle: 'Challenge',
-  ownTitle: 'Your challenges',
+  ownTitle: 'My challenges',
   empty: {
     title: 'No challenges yet',
     message: 'Projects set small goals to reach together, like mapping five favourite places.',
@@ -40,9 +40,8 @@ export const challenges = {
   completed: {
     badge: 'Completed',
     title: 'You did it!',
-    message: 'Thank you for helping your neighbourhood along.',
+    message: 'Thank you for helping your neighbourhood.',
   },
-  endedNotice: 'This challenge has ended',
   group: {
     title: 'Together',
     participants_one: 'neighbour',
@@ -72,4 +71,6 @@ export const challenges = {
     targetError: 'Enter a whole number from 1 to {{limit}}',
   },
   endTime: 'Ends at {{time}}',
+  endedTime: 'Ended at {{time}}',
+  goalLabel: 'Goal: {{goal}}',
 };

@@ -1,7 +1,7 @@
 export const events = {
   title: 'Events',
   badge: 'Event',
-  ownTitle: 'Your events',
+  ownTitle: 'My events',
   filters: {
     label: 'Show events',
     upcoming: 'Upcoming',

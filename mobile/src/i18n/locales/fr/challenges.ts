@@ -1,7 +1,7 @@
 export const challenges = {
   title: 'Défis',
   detailTitle: 'Défi',
-  ownTitle: 'Vos défis',
+  ownTitle: 'Mes défis',
   empty: {
     title: 'Pas encore de défi',
     message:
@@ -43,7 +43,6 @@ export const challenges = {
     title: 'Défi relevé\u00A0!',
     message: 'Merci de faire avancer votre quartier.',
   },
-  endedNotice: 'Ce défi est terminé',
   group: {
     title: 'Ensemble',
     participants_one: 'voisin',
@@ -73,4 +72,6 @@ export const challenges = {
     targetError: 'Saisissez un nombre entier de 1 à {{limit}}',
   },
   endTime: 'Se termine à {{time}}',
+  endedTime: 'Terminé à {{time}}',
+  goalLabel: 'Objectif\u00A0: {{goal}}',
 };

@@ -1,7 +1,7 @@
 export const events = {
   title: 'Événements',
   badge: 'Événement',
-  ownTitle: 'Vos événements',
+  ownTitle: 'Mes événements',
   filters: {
     label: 'Afficher les événements',
     upcoming: 'À venir',

@@ -1,7 +1,7 @@
 export const challenges = {
   title: 'Uitdagingen',
   detailTitle: 'Uitdaging',
-  ownTitle: 'Jouw uitdagingen',
+  ownTitle: 'Mijn uitdagingen',
   empty: {
     title: 'Nog geen uitdagingen',
     message:
@@ -43,7 +43,6 @@ export const challenges = {
     title: 'Het is je gelukt!',
     message: 'Bedankt dat je je buurt vooruit helpt.',
   },
-  endedNotice: 'Deze uitdaging is afgelopen',
   group: {
     title: 'Samen',
     participants_one: 'deelnemer',
@@ -74,4 +73,6 @@ export const challenges = {
     targetError: 'Vul een heel getal in van 1 tot en met {{limit}}',
   },
   endTime: 'Eindigt om {{time}}',
+  endedTime: 'Geëindigd om {{time}}',
+  goalLabel: 'Doel: {{goal}}',
 };

@@ -1,7 +1,7 @@
 export const events = {
   title: 'Evenementen',
   badge: 'Evenement',
-  ownTitle: 'Jouw evenementen',
+  ownTitle: 'Mijn evenementen',
   filters: {
     label: 'Evenementen tonen',
     upcoming: 'Binnenkort',
