@@ -17,7 +17,10 @@ const MODULE_TYPES = { '.js': 'jsx' } as const;
 const workletsPlugin: Plugin = {
   name: 'worklets',
   transform: {
-    filter: { id: /\/mobile\/src\/.*\.tsx?$/, code: 'react-native-reanimated' },
+    filter: {
+      id: /\/(mobile\/src|react-native-zoom-toolkit)\/.*\.[jt]sx?$/,
+      code: 'react-native-reanimated',
+    },
     handler: async (code, filename) => {
       const result = await transformAsync(code, {
         filename,
@@ -63,7 +66,11 @@ export async function createViteConfig(linkHost: string): Promise<InlineConfig> 
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
-      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        plugins: [workletsPlugin],
+        resolve: { extensions: EXTENSIONS },
+      },
     },
     build: {
       minify: false,

@@ -1,15 +1,17 @@
-// Writes the launcher, notification and splash images of both platforms from the mark.
+// Writes the launcher, notification, splash and in-app images from the mark.
 const fs = require('node:fs');
 const path = require('node:path');
 
 const sharp = require('sharp');
 
-const MARK_FILE = path.join(__dirname, '../src/assets/mark.svg');
+const APP_ASSETS = path.join(__dirname, '../src/assets');
+const MARK_FILE = path.join(APP_ASSETS, 'mark.svg');
 const ANDROID_RESOURCES = path.join(__dirname, '../android/app/src/main/res');
 const IOS_ASSETS = path.join(__dirname, '../ios/Nabura/Images.xcassets');
 
 const MARK_SIZE = 96;
 const SPLASH_MARK_SIZE = 128;
+const APP_MARK_LIGHTNESS = { light: 0, dark: 14 };
 const IOS_ICON_BACKGROUND = '#F2FCFA';
 const IOS_ICON_MARK_FRACTION = 0.72;
 
@@ -102,6 +104,12 @@ async function main() {
     pixelSize: SPLASH_MARK_SIZE * scale,
   }));
   await writeImageSet('SplashMark.imageset', splashMarks, size => renderMark(size, size));
+
+  for (const [colorScheme, lightness] of Object.entries(APP_MARK_LIGHTNESS)) {
+    await renderMark(SPLASH_MARK_SIZE, SPLASH_MARK_SIZE)
+      .modulate({ lightness })
+      .toFile(path.join(APP_ASSETS, `mark-${colorScheme}.png`));
+  }
 }
 
 void main();

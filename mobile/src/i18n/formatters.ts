@@ -7,6 +7,9 @@ import type { Clock } from '../platform/clock';
 
 const LOCALES: Record<Language, string> = { nl: 'nl-NL', de: 'de-DE', fr: 'fr-FR', en: 'en-GB' };
 
+/** An age below this is unambiguous without its year. */
+const YEARLESS_DAY_COUNT = 300;
+
 /** An ISO 8601 string, milliseconds since the Unix epoch, or a Date. */
 type Instant = string | number | Date;
 
@@ -72,7 +75,10 @@ export function createFormatters(language: Language, t: TFunction, clock: Clock)
     if (dayCount <= 1) {
       return t('age.yesterday');
     }
-    return dayCount < 7 ? t('age.days', { value: dayCount }) : formatDate(instant);
+    if (dayCount < 7) {
+      return t('age.days', { value: dayCount });
+    }
+    return formatDate(instant, { year: dayCount < YEARLESS_DAY_COUNT ? undefined : 'numeric' });
   }
 
   return {
@@ -88,5 +94,5 @@ export function createFormatters(language: Language, t: TFunction, clock: Clock)
 
 /** Joins the facts of a line of metadata, leaving out those that are absent. */
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  return facts.filter(Boolean).join('\u00A0· ');
 }

@@ -64,7 +64,8 @@ const darkPalette: Palette = {
     event: { foreground: '#8DBDFF', background: '#162A45' },
     challenge: { foreground: '#FF9BD0', background: '#3D1B2E' },
   },
-  shadow: '0 2px 8px rgba(0, 0, 0, 0.5)',
+  // A shadow alone is invisible on a dark page, so it includes an outline.
+  shadow: '0 0 0 1px #2B3137, 0 2px 8px rgba(0, 0, 0, 0.5)',
 };
 
 export const palettes = { light: lightPalette, dark: darkPalette };

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import mark from '../../assets/mark.png';
+import darkMark from '../../assets/mark-dark.png';
+import lightMark from '../../assets/mark-light.png';
+import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 
 export function Wordmark() {
   const { t } = useTranslation();
+  const mark = useTheme().colorScheme === 'dark' ? darkMark : lightMark;
 
   return (
     <View style={styles.wordmark}>

@@ -27,6 +27,7 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
 
   return (
     <FlashList
+      tabIndex={0}
       keyExtractor={getItemId}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponentStyle={styles.header}

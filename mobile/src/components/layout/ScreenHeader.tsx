@@ -13,10 +13,17 @@ interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
   /** Shows a cross instead of the back arrow, for a screen that slides up. */
   isModal?: boolean;
+  /** False for a screen whose content never leaves the device. */
+  hasOfflineBanner?: boolean;
 }
 
 /** The header of a stacked screen, with plain icon buttons as `children`. */
-export function ScreenHeader({ title, isModal = false, children }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  isModal = false,
+  hasOfflineBanner = true,
+  children,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top;
@@ -39,7 +46,7 @@ export function ScreenHeader({ title, isModal = false, children }: ScreenHeaderP
         </View>
         <View style={styles.actions}>{children}</View>
       </View>
-      <OfflineBanner />
+      {hasOfflineBanner && <OfflineBanner />}
     </View>
   );
 }

@@ -17,6 +17,7 @@ export function ScrollContent({ hero, children, ...scrollViewProps }: ScrollCont
 
   return (
     <ScrollView
+      tabIndex={0}
       scrollEventThrottle={16}
       contentContainerStyle={styles.container}
       {...scrollViewProps}

@@ -31,6 +31,8 @@ interface LocationFieldProps {
   overlay?: MapSource;
   /** The zoom level at which the pin is shown. */
   pinZoom?: number;
+  /** Keeps the pin in view while the device moves it. */
+  isFollowingPin?: boolean;
   height?: number;
   annotation?: string;
   error?: string;
@@ -44,6 +46,7 @@ export function LocationField({
   zone,
   overlay,
   pinZoom = STREET_ZOOM,
+  isFollowingPin = false,
   height = 200,
   annotation,
   error,
@@ -67,7 +70,8 @@ export function LocationField({
 
   // Zoom in on the first pin, and follow the zone until there is one.
   const resetCamera = useEffectEvent(() => moveCamera(selectCamera()));
-  const cameraSubject = value ? 'pin' : zone;
+  const pinSubject = isFollowingPin ? `${value?.lat},${value?.lng}` : 'pin';
+  const cameraSubject = value ? pinSubject : zone;
   useEffect(() => {
     resetCamera();
   }, [cameraSubject, pinZoom]);

@@ -7,7 +7,7 @@ import placeLight from '../../assets/mapIcons/place-light.png';
 import reportDark from '../../assets/mapIcons/report-dark.png';
 import reportLight from '../../assets/mapIcons/report-light.png';
 
-/** The images have three pixels per point. mobile/scripts/generatePinIcons.js writes them. */
+/** The images have three pixels per point. `npm run icons` writes them. */
 export const PIN_ICON_SIZE = 1 / 3;
 
 /** Keyed by contribution type and colour scheme. */

@@ -1,6 +1,6 @@
 export const onboarding = {
   welcome: {
-    title: 'Gestalte dein Viertel gemeinsam mit anderen',
+    title: 'Dein Viertel, gemeinsam gestaltet',
     message: 'Teile Ideen, zeige die Orte, die zählen, und sieh, was daraus wird.',
     email: 'E-Mail-Adresse',
     emailPlaceholder: 'du@example.org',
