@@ -21,6 +21,7 @@ export interface PhoneVariant {
   language: Language;
   colorScheme: 'light' | 'dark';
   viewport: { width: number; height: number };
+  hasLargeText?: boolean;
 }
 
 export interface PhoneOptions {
@@ -56,7 +57,7 @@ function initializeStorage(items: Record<string, unknown>): void {
 /** Creates a separate device in `browser`. Call `launchApp` to start the app on it. */
 export async function createPhone(browser: Browser, options: PhoneOptions) {
   const { previewOrigin, login, deviceState = {}, deviceScaleFactor } = options;
-  const { language, colorScheme, viewport } = options.variant;
+  const { language, colorScheme, viewport, hasLargeText } = options.variant;
 
   const signInResult = login && (await requestTestSignIn(previewOrigin, login, language));
   const page = await browser.newPage({
@@ -69,7 +70,7 @@ export async function createPhone(browser: Browser, options: PhoneOptions) {
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.addInitScript(initializeStorage, {
-    [DEVICE_STATE_STORAGE_KEY]: { state: deviceState },
+    [DEVICE_STATE_STORAGE_KEY]: { state: { hasLargeText, ...deviceState } },
     [PENDING_SIGN_IN_STORAGE_KEY]: signInResult,
   });
 

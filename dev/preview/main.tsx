@@ -1,11 +1,15 @@
 import { App } from '../../mobile/src/App';
 import { deviceControls } from './device/deviceControls';
+import { createStateSubscription, deviceStore } from './device/deviceState';
 import { applyPendingSignIn } from './device/pendingSignIn';
 import { createPreviewPlatform } from './platform/createPreviewPlatform';
+import { applyFontScale } from './platform/fontScaling';
 import { DeviceHttpRequest } from './platform/network';
 import { completeReactNativeApis } from './platform/reactNativeApis';
 import { renderRoot } from './renderRoot';
 import { SystemUi } from './systemUi/SystemUi';
+
+const LARGE_FONT_SCALE = 2;
 
 /** A phone has its fonts before the first layout, and the map draws each glyph only once. */
 const FONTS = [
@@ -19,6 +23,11 @@ const FONTS = [
 window.device = deviceControls;
 window.XMLHttpRequest = DeviceHttpRequest;
 completeReactNativeApis();
+
+if (deviceStore.getState().hasLargeText) {
+  applyFontScale(LARGE_FONT_SCALE);
+}
+createStateSubscription('hasLargeText')(deviceControls.restartApp);
 
 const platform = createPreviewPlatform();
 await applyPendingSignIn(platform);

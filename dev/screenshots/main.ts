@@ -20,12 +20,15 @@ import type { Scenario } from './scenario';
 
 const PROBLEM_MAX_LENGTH = 800;
 const VARIANT_NAMES = Object.keys(VARIANTS);
+const DEFAULT_VARIANT_NAMES: VariantName[] = ['en', 'fr', 'de'];
 
 const options = program
   .name('npm run screenshots --')
   .argument('[files...]', 'names of files in dev/screenshots/scenarios, without .ts')
   .option('--scenario <text>', 'only scenarios whose name contains the text', '')
-  .addOption(new Option('--variant <names...>').choices(VARIANT_NAMES).default(VARIANT_NAMES))
+  .addOption(
+    new Option('--variant <names...>').choices(VARIANT_NAMES).default(DEFAULT_VARIANT_NAMES),
+  )
   .addOption(
     new Option('--scale <factor>', 'pixels per point').choices(['1', '2', '3']).default('1'),
   )

@@ -18,6 +18,7 @@ export interface DeviceState extends Record<PermissionKey, PermissionState> {
   isInForeground: boolean;
   areTilesAvailable: boolean;
   isCameraAvailable: boolean;
+  hasLargeText: boolean;
   position: Position;
   locationSignal: LocationSignal;
   /** How far the device's clock is ahead of real time. */
@@ -30,6 +31,7 @@ const INITIAL_STATE: DeviceState = {
   isInForeground: true,
   areTilesAvailable: true,
   isCameraAvailable: true,
+  hasLargeText: false,
   position: LANDMARKS.home,
   locationSignal: 'good',
   locationPermission: 'granted',

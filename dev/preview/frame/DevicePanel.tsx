@@ -7,6 +7,7 @@ const SWITCHES = [
   { key: 'isInForeground', label: 'App in the foreground' },
   { key: 'areTilesAvailable', label: 'Map tiles load' },
   { key: 'isCameraAvailable', label: 'Camera works' },
+  { key: 'hasLargeText', label: 'Text size 200%' },
 ] as const;
 
 export function DevicePanel({ device }: { device: DeviceControls }) {

@@ -18,6 +18,12 @@ test('passes the source as an array, the only form whose headers Android sends',
   expect(getSource()).toEqual([{ uri: URI, headers: { Authorization: 'Bearer first' } }]);
 });
 
+test('accepts a cached copy without revalidation while offline', () => {
+  render(<Photo accessToken="first" isOffline />);
+
+  expect(getSource()[0].cache).toBe('force-cache');
+});
+
 test('sends no header for a local photo', () => {
   render(<Photo uri="file:///photos/1.jpg" />);
 

@@ -10,6 +10,7 @@ import type { AuthenticatedImageProps } from '../platform/photos';
 export function AuthenticatedImage({
   uri,
   accessToken,
+  isOffline,
   onError,
   ...imageProps
 }: AuthenticatedImageProps) {
@@ -37,7 +38,7 @@ export function AuthenticatedImage({
       key={request.accessToken}
       {...imageProps}
       // Android sends the headers only when `source` is an array.
-      source={[{ uri, headers }]}
+      source={[{ uri, headers, cache: isOffline ? 'force-cache' : undefined }]}
       accessible={imageProps.accessibilityLabel !== undefined}
       accessibilityRole="image"
       accessibilityIgnoresInvertColors

@@ -22,6 +22,8 @@ export interface AuthenticatedImageProps {
   uri: string;
   /** Sent as the bearer token. Absent for a URI from `PhotoFiles.getPhotoUri`. */
   accessToken?: string;
+  /** Shows a cached copy without revalidating it, which the server otherwise requires. */
+  isOffline?: boolean;
   resizeMode: 'cover' | 'contain';
   style?: StyleProp<ImageStyle>;
   /** Absent for a decorative image. */

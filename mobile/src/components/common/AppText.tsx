@@ -8,6 +8,14 @@ import type { TextVariant } from '../../styles/tokens';
 
 const MAX_FONT_SCALE = 2;
 
+/** Titles start large, so they grow less, as the systems' own text styles do. */
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.3,
+  heading: 1.5,
+  subheading: 1.7,
+  button: 1.6,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -29,7 +37,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], appearance, style]}
       {...textProps}
     />

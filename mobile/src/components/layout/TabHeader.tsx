@@ -16,12 +16,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
   return (
     <View style={{ paddingTop }}>
       <View style={styles.row}>
-        <AppText
-          role="heading"
-          variant={isNarrow ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
+        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
           {title}
         </AppText>
         {children}

@@ -35,6 +35,7 @@ export function MediaImage({ mediaUrl, size, resizeMode = 'cover' }: MediaImageP
       key={hasFailed && !isOnline ? 'offline' : 'online'}
       uri={config.apiUrl + mediaUrl + query}
       accessToken={accessToken}
+      isOffline={!isOnline}
       resizeMode={resizeMode}
       onError={handleError}
       style={StyleSheet.absoluteFill}
