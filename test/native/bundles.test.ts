@@ -1,79 +1,25 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
 import { transformFileSync } from '@babel/core';
 
-import {
-  createTemporaryDirectory,
-  MOBILE_ROOT,
-  PACKAGES_ROOT,
-  REPOSITORY_ROOT,
-  runCommand,
-  runReactNativeCli,
-} from './mobileProject';
+import { buildBundle, VARIABLES } from './buildBundle';
+import { createTemporaryDirectory, MOBILE_ROOT } from './mobileProject';
 
 const BUILD_TIMEOUT_MS = 600_000;
 const MAX_BYTECODE_BYTE_COUNT = 7_500_000;
 
-const HERMESC_DIRECTORY = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }[
-  process.platform
-];
-const HERMESC = path.join(PACKAGES_ROOT, 'hermes-compiler/hermesc', HERMESC_DIRECTORY, 'hermesc');
-
-const VARIABLES = {
-  NABURA_API_URL: 'https://api.bundle-test.example',
-  NABURA_LINK_HOST: 'links.bundle-test.example',
-  NABURA_MAPBOX_TOKEN: 'pk.bundle-test',
-  NABURA_ANDROID_KEY_PASSWORD: 'bundle-test-password',
-};
-
 const outputDirectory = createTemporaryDirectory();
 const bundles = {};
-
-/** Runs the two commands that Gradle and Xcode run for a release. */
-async function buildBundle(platform) {
-  const bundlePath = path.join(outputDirectory, `${platform}.js`);
-  const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${bundlePath}.hbc`;
-
-  await runReactNativeCli(
-    [
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--minify=false',
-      '--max-workers=1',
-      '--entry-file=index.js',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${sourceMapPath}`,
-    ],
-    VARIABLES,
-  );
-  await runCommand(HERMESC, [
-    '-w',
-    '-emit-binary',
-    '-O',
-    '-output-source-map',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
-
-  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  return {
-    code: fs.readFileSync(bundlePath, 'utf8'),
-    bytecodeByteCount: fs.statSync(bytecodePath).size,
-    modulePaths: sources
-      .filter(source => path.isAbsolute(source))
-      .map(source => path.relative(REPOSITORY_ROOT, source)),
-  };
-}
 
 function listModules(platform, pattern) {
   return bundles[platform].modulePaths.filter(modulePath => pattern.test(modulePath));
 }
 
 beforeAll(async () => {
-  [bundles.android, bundles.ios] = await Promise.all([buildBundle('android'), buildBundle('ios')]);
+  [bundles.android, bundles.ios] = await Promise.all([
+    buildBundle('android', outputDirectory),
+    buildBundle('ios', outputDirectory),
+  ]);
 }, BUILD_TIMEOUT_MS);
 
 describe.each(['android', 'ios'])('the %s release bundle', platform => {
