@@ -40,6 +40,10 @@ export const PROJECT_OPERATIONS: Operations = {
     body: projectUpdateSchema,
     response: projectSchema,
   },
+  'GET /projects/:id/qr-code': {
+    summary: 'Download the permanent link as a QR code',
+    responseMediaTypes: ['image/png'],
+  },
   'GET /projects/:id/overview': {
     summary: 'Read the figures for organisers',
     response: projectOverviewSchema,

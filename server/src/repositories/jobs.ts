@@ -4,8 +4,8 @@ import type { Database } from '../database/database';
 
 export function createJobRepository(database: Database, jobQueue: PgBoss) {
   return {
-    /** Queues a run of job `name` for the row `id`. In a transaction, it commits with that row. */
-    async enqueue(name: string, id: string): Promise<void> {
+    /** Queues a run of job `name`, optionally for the row `id`. It commits with the transaction. */
+    async enqueue(name: string, id = ''): Promise<void> {
       const db: PgBoss.Db = {
         executeSql: async (text, values) => ({ rows: await database.queryRows(text, values) }),
       };

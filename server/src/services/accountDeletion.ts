@@ -30,7 +30,7 @@ export async function requestDeletion(
       await comments.deleteByAuthor(userId, deletionRequestedAt);
     }
     await sessions.revokeAccount(userId, getTimestamp(clock, REVOCATION_LIFETIME_MS));
-    await jobs.enqueue(ERASURE_JOB_NAME, userId);
+    await jobs.enqueue(ERASURE_JOB_NAME);
   });
   revokedUserIds.add(userId);
 

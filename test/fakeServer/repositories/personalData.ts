@@ -3,9 +3,9 @@ import { matchFields } from '../rows';
 export function createPersonalDataRepository(tables) {
   return {
     async listRows(listName, userId) {
-      return tables[listName].filter(row =>
-        [row.userId, row.authorId, row.reporterId, row.createdBy].includes(userId),
-      );
+      return tables[listName]
+        .filter(row => row.status !== 'deleted')
+        .filter(row => [row.userId, row.authorId, row.reporterId, row.createdBy].includes(userId));
     },
 
     listTraceIds: async userId => tables.traces.filter(matchFields({ userId })).map(row => row.id),
