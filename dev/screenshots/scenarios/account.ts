@@ -89,7 +89,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'Blocked people',
+    name: 'Account blocking',
     login: 'resident',
     run: async ({ t, capture, openLink, stubResponse, tapControl }) => {
       await openLink('nabura://settings');
@@ -100,17 +100,26 @@ export const scenarios: Scenario[] = [
       await stubResponse('/me/blocks', { items: BLOCKED_PEOPLE, nextCursor: null });
       await tapControl(t('moderation:block.title'));
       await capture('Blocked people');
+
+      await openLink(`nabura://contribution/${getSeedId('The cycle path floods after rain')}`);
+      await tapControl(PEOPLE.jonas.displayName);
+      await capture('Profile of a neighbour');
+      await tapControl(t('actions.more'));
+      await tapControl(t('moderation:block.action'));
+      await capture('Block, confirmation');
     },
   },
   {
     name: 'Account deletion',
     login: 'organiser',
-    run: async ({ t, capture, openLink, tapControl }) => {
+    run: async ({ t, capture, openLink, scrollToText, tapControl }) => {
       await openLink('nabura://settings');
       await tapControl(t('settings:deletion.title'));
       await capture('Delete account, organiser');
 
       await tapControl(t('settings:deletion.includeContent'));
+      await scrollToText(t('settings:download.label'));
+      await capture('Delete account, with content');
       await tapControl(t('settings:deletion.title'));
       await capture('Delete account, confirmation');
     },

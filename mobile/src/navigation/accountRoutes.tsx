@@ -1,8 +1,6 @@
 import type { ModerationTarget } from '@nabura/domain/moderation';
-import type { ProjectOverview } from '@nabura/domain/overview';
 import type { PathConfigMap } from '@react-navigation/native';
 
-import { ReviewForm } from '../components/moderation/ReviewForm';
 import { FlagFormScreen } from '../screens/moderation/FlagFormScreen';
 import { ModerationQueueScreen } from '../screens/moderation/ModerationQueueScreen';
 import { ProjectOverviewScreen } from '../screens/moderation/ProjectOverviewScreen';

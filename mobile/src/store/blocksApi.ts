@@ -15,7 +15,7 @@ const BLOCK_CHANGE_TAGS = [
   'Person',
 ] as const;
 
-export const blocksApi = baseApi.injectEndpoints({
+const blocksApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listBlockedPeople: build.query<Person[], void>({
       queryFn: (_arg, _api, _options, sendRequest) =>

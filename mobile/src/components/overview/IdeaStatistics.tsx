@@ -9,7 +9,7 @@ import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { CONTRIBUTION_APPEARANCES } from '../contributions/appearances';
-import { ContributionPreviewRow } from '../profile/ContributionPreviewRow';
+import { ContributionPreviewRow } from '../contributions/ContributionPreviewRow';
 
 /** The ideas by theme and the most liked ones. */
 export function IdeaStatistics({ overview }: { overview: ProjectOverview }) {

@@ -8,7 +8,7 @@ import { Banner } from '../common/Banner';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { ListSkeleton } from '../states/Skeletons';
-import { ContributionPreviewRow } from './ContributionPreviewRow';
+import { ContributionPreviewRow } from '../contributions/ContributionPreviewRow';
 
 interface ContributionPreviewSectionProps {
   title: string;

@@ -11,7 +11,6 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
-import { Footer } from '../../components/layout/Footer';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -71,15 +70,14 @@ export function DeleteAccountScreen() {
         <RowGroup>
           <DataDownloadRow />
         </RowGroup>
-      </ScrollContent>
-      <Footer>
         <PillButton
           variant="danger"
           label={t('deletion.title')}
           isLoading={isDeleting}
           onPress={() => confirmDeletion({ shouldDeleteContent })}
+          style={styles.button}
         />
-      </Footer>
+      </ScrollContent>
     </Screen>
   );
 }
@@ -87,4 +85,5 @@ export function DeleteAccountScreen() {
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: spacing.md },
   itemText: { flex: 1 },
+  button: { marginTop: spacing.md },
 });

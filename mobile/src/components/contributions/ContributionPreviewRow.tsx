@@ -7,7 +7,7 @@ import { useOutboxItem } from '../../hooks/useOutbox';
 import { joinFacts } from '../../i18n/formatters';
 import { contributionKind } from '../../store/outbox/contributionKinds';
 import { IconRow } from '../common/IconRow';
-import { CONTRIBUTION_APPEARANCES } from '../contributions/appearances';
+import { CONTRIBUTION_APPEARANCES } from './appearances';
 
 /** Shows what has become of a contribution: its delivery, reactions and official status. */
 export function ContributionPreviewRow({ contribution }: { contribution: ContributionSummary }) {
