@@ -14,7 +14,7 @@ function listStrings(tree) {
 
 /** Ignores placeholders, links, and words in capitals, which are initials and invite codes. */
 function listWords(text) {
-  const words = text.replace(/{{\w+}}|https:\S+/g, ' ').match(/\p{L}+/gu) ?? [];
+  const words = text.replace(/{{\w+}}|https?:\S+/g, ' ').match(/\p{L}+/gu) ?? [];
   return words.filter(word => word !== word.toUpperCase()).map(word => word.toLowerCase());
 }
 
