@@ -7,7 +7,16 @@ export const scenarios: Scenario[] = [
   {
     name: 'Answering',
     login: 'resident',
-    run: async ({ t, capture, fillField, openLink, pickPhotos, stubResponse, tapControl }) => {
+    run: async ({
+      t,
+      capture,
+      fillField,
+      openLink,
+      pickPhotos,
+      stubResponse,
+      tapControl,
+      waitForText,
+    }) => {
       const openNextPage = () => tapControl(t('questionnaires:form.next'));
 
       await openLink(`nabura://questionnaire/${square.id}`);
@@ -25,6 +34,7 @@ export const scenarios: Scenario[] = [
       await capture('Location');
       await openNextPage();
       await pickPhotos(t('photos.choose'), ['bench', 'mill']);
+      await waitForText(t('countOfTotal', { value: 2, total: 5 }));
       await capture('Photo');
       await openNextPage();
       await fillField(t('questionnaires:form.textLabel'), 'The flower stall on Saturdays.');

@@ -20,7 +20,7 @@ export const scenarios: Scenario[] = [
       await capture('Photos and texts');
       await seeAllLinks.last().click();
       await capture('All texts');
-      await tapControl(/^R-/);
+      await tapControl(/R-[\dA-F]{8}/);
       await capture('One response');
       await tapControl(t('actions.back'));
       await tapControl(t('actions.back'));

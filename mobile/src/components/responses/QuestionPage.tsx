@@ -3,6 +3,7 @@ import type { Answer } from '@nabura/domain/answers';
 import type { Question, QuestionKind } from '@nabura/domain/questions';
 import type { Zone } from '@nabura/domain/zones';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useIsInsidePrivacyZone } from '../../hooks/traces/useIsInsidePrivacyZone';
 import { joinFacts } from '../../i18n/formatters';
@@ -16,7 +17,7 @@ import { ChoiceInput } from './ChoiceInput';
 import { PageHeading } from './PageHeading';
 import { ScaleInput } from './ScaleInput';
 
-const MAP_HEIGHT = 300;
+const MAP_HEIGHT_FRACTION = 0.35;
 
 /** The kinds whose input has no way of its own to take an answer back. */
 const CLEARABLE_KINDS: QuestionKind[] = ['single', 'scale', 'location'];
@@ -31,6 +32,7 @@ interface QuestionPageProps {
 
 function AnswerInput({ question, answer, onChange, zone, error }: QuestionPageProps) {
   const { t } = useTranslation('questionnaires');
+  const windowHeight = useWindowDimensions().height;
 
   switch (question.kind) {
     case 'single':
@@ -58,7 +60,7 @@ function AnswerInput({ question, answer, onChange, zone, error }: QuestionPagePr
           onChange={onChange}
           pin={RESPONSE_PIN}
           zone={zone}
-          height={MAP_HEIGHT}
+          height={Math.round(windowHeight * MAP_HEIGHT_FRACTION)}
           error={error}
         />
       );

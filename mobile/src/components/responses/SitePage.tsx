@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccuracyLabel } from '../../hooks/questionnaires/useAccuracyLabel';
 import type { UpdateDraft } from '../../hooks/questionnaires/useResponseDraft';
 import { useLocationState } from '../../hooks/useLocation';
+import { isFollowingDevice } from '../../store/responseDrafts';
 import type { ResponseDraft } from '../../store/responseDrafts';
 import { Banner } from '../common/Banner';
 import { LocationField } from '../map/LocationField';
@@ -43,6 +44,7 @@ export function SitePage({ draft, updateDraft, zone, isLocating, error }: SitePa
         }
         pin={RESPONSE_PIN}
         zone={zone}
+        isFollowingPin={isFollowingDevice(draft)}
         annotation={isLocating && !position ? t('site.locating') : accuracyLabel}
         error={error}
       />

@@ -79,8 +79,7 @@ export const questionnaires = {
     required: 'Pflichtfrage',
     textLabel: 'Deine Antwort',
     clearAnswer: 'Antwort zurücknehmen',
-    privacyZone:
-      'Die Markierung liegt in einer deiner Privatzonen. Die Projektleitung wird sie sehen.',
+    privacyZone: 'Der Pin liegt in einer deiner Privatzonen. Die Projektleitung wird ihn sehen.',
     back: 'Zurück',
     next: 'Weiter',
     review: 'Prüfen',
@@ -89,7 +88,7 @@ export const questionnaires = {
   },
   problems: {
     answerMissing: 'Diese Frage braucht eine Antwort',
-    positionMissing: 'Setze die Markierung oder nutze deinen Standort',
+    positionMissing: 'Setze den Pin oder nutze deinen Standort',
     textInvalid: 'Verwende höchstens {{limit}} Zeichen',
   },
   review: {
@@ -131,12 +130,12 @@ export const questionnaires = {
   },
   site: {
     title: 'Was erfasst du?',
-    hint: 'Prüfe die Markierung und füge Fotos hinzu. Die Projektleitung sieht deinen Namen.',
+    hint: 'Prüfe den Pin und füge Fotos hinzu. Die Projektleitung sieht deinen Namen.',
     locating: 'Standort wird gesucht…',
     accuracy: 'Auf {{value}}\u00A0m genau',
     manualPin: 'Von Hand markiert',
-    poorAccuracy: 'Der Standort ist ungenau. Bestimme ihn neu oder verschiebe die Markierung.',
-    noPermission: 'Der Standort ist für Nabura aus. Setze die Markierung von Hand.',
+    poorAccuracy: 'Der Standort ist ungenau. Bestimme ihn neu oder verschiebe den Pin.',
+    noPermission: 'Der Standort ist für Nabura aus. Setze den Pin von Hand.',
   },
   uploadStates: {
     sent: 'Gesendet',

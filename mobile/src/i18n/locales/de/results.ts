@@ -43,7 +43,7 @@ export const results = {
     closesToday: 'endet heute',
   },
   publication: {
-    label: 'Summen für Mitglieder',
+    label: 'Mit Mitgliedern teilen',
     description: 'Nur Auswahl und Skalen. Texte, Fotos und Orte bleiben privat.',
   },
   empty: {

@@ -66,7 +66,7 @@ export const questionnaires = {
   },
   surveyorsOnly: {
     title: 'Réservé aux enquêteurs du projet',
-    message: 'Envie d’aider sur le terrain? Parlez-en à un organisateur.',
+    message: 'Envie d’aider sur le terrain\u00A0? Parlez-en à un organisateur.',
   },
   form: {
     pages: {
@@ -98,24 +98,24 @@ export const questionnaires = {
     marked: 'Indiqué sur la carte',
   },
   thanks: {
-    title: 'Merci!',
+    title: 'Merci\u00A0!',
     sent: 'Vos réponses sont bien arrivées. Elles font avancer le quartier.',
     queued:
       'Vos réponses sont enregistrées sur votre téléphone. Nous les enverrons dès que possible.',
   },
   returned: {
     toast: 'Les questions ont changé. Votre réponse est redevenue un brouillon.',
-    title: 'Pas encore envoyée: à vérifier',
+    title: 'Pas encore envoyée\u00A0: à vérifier',
     message: 'Nous avons gardé toutes les réponses encore valables. Relisez-les et renvoyez-les.',
   },
   discard: {
-    action: 'Supprimer le brouillon',
-    title: 'Supprimer ces réponses?',
+    action: 'Abandonner le brouillon',
+    title: 'Abandonner ces réponses\u00A0?',
     message: 'Elles seront retirées de votre téléphone, avec leurs photos.',
     remainingDraft: 'Un brouillon non envoyé est resté sur votre téléphone',
   },
   deletion: {
-    title: 'Supprimer ce questionnaire?',
+    title: 'Supprimer ce questionnaire\u00A0?',
     message: 'Les réponses encore sur un téléphone ne pourront plus être envoyées.',
   },
   response: {
@@ -135,7 +135,7 @@ export const questionnaires = {
     accuracy: 'Précision de {{value}}\u00A0m',
     manualPin: 'Repère placé à la main',
     poorAccuracy: 'Cette position est imprécise. Relevez-la à nouveau ou déplacez le repère.',
-    noPermission: 'La localisation est désactivée pour Nabura: placez le repère à la main.',
+    noPermission: 'La localisation est désactivée pour Nabura\u00A0: placez le repère à la main.',
   },
   uploadStates: {
     sent: 'Envoyé',
@@ -160,8 +160,8 @@ export const questionnaires = {
     editTitle: 'Modifier le questionnaire',
     copy: 'Créer une copie',
     title: 'Titre',
-    titlePlaceholder: 'De quoi s’agit-il?',
-    empty: 'Faites court: cinq ou six questions prennent environ deux minutes.',
+    titlePlaceholder: 'De quoi s’agit-il\u00A0?',
+    empty: 'Faites court\u00A0: cinq ou six questions prennent environ deux minutes.',
     addQuestion: 'Ajouter une question',
     questionNumber: 'Question {{number}}',
     prompt: 'Votre question',
