@@ -1,3 +1,8 @@
+-- Returns the LIKE pattern that finds a text anywhere in a normalized text.
+CREATE FUNCTION build_search_pattern(text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+  RETURN '%' || regexp_replace(normalize_search_text($1), '[\\%_]', '\\\&', 'g') || '%';
+
 -- Returns the most detailed form of a zone that has at most 200 vertices.
 CREATE FUNCTION simplify_zone(zone geometry) RETURNS geometry
   LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
@@ -29,6 +34,8 @@ CREATE TABLE projects (
 CREATE INDEX ON projects USING gist (zone);
 CREATE INDEX ON projects USING gist ((zone::geography));
 CREATE INDEX ON projects USING gist ((simplified_zone::geography));
+CREATE INDEX ON projects USING gin (normalize_search_text(title) gin_trgm_ops);
+CREATE INDEX ON projects (created_at, id);
 
 CREATE TABLE memberships (
   project_id uuid NOT NULL REFERENCES projects,
@@ -62,6 +69,9 @@ CREATE TABLE bans (
   PRIMARY KEY (project_id, user_id)
 );
 CREATE INDEX ON bans (user_id);
+
+-- The search in a member list.
+CREATE INDEX ON users USING gin (normalize_search_text(display_name) gin_trgm_ops);
 
 -- The order of "People nearby".
 CREATE INDEX ON users (normalize_search_text(display_name), id) WHERE is_discoverable;

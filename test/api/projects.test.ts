@@ -86,6 +86,25 @@ describeBothStores('projects', server => {
       expect(ids).toEqual([project.id]);
     });
 
+    test.each(['0%', 'n_', 's\\'])('matches the search text %s literally', async q => {
+      await createProject(server, { title: '100 green streets' });
+      const { project, organiser } = await createProject(server, { title: `Plan ${q}` });
+
+      expect(await listIds(organiser.client, '/projects', { q })).toEqual([project.id]);
+    });
+
+    test('omits a joined project with excludeJoined', async () => {
+      const { organiser } = await createProject(server, { title: 'Harbour east' });
+      const { project } = await createProject(server, { title: 'Harbour west' });
+
+      const ids = await listIds(organiser.client, '/projects', {
+        q: 'harbour',
+        excludeJoined: true,
+      });
+
+      expect(ids).toEqual([project.id]);
+    });
+
     test('lists each project once across pages', async () => {
       const organiser = await createOrganiser(server);
       const expectedIds = [];

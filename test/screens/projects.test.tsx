@@ -1,3 +1,4 @@
+import { DAY_MS } from '@nabura/domain/time';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEBOUNCE_DELAY_MS } from '../../mobile/src/hooks/useDebouncedValue';
@@ -11,7 +12,7 @@ import {
   PROJECT_CENTER,
 } from '../factories/projects';
 import { createResident } from '../factories/users';
-import { changeDevice, launchApp } from '../support/app';
+import { changeDevice, launchApp, restartApp } from '../support/app';
 import { startEnvironment } from '../support/environment';
 import { enterText, pressButton, pressControl, toggleSwitch } from '../support/interactions';
 
@@ -203,5 +204,46 @@ describe('Members', () => {
     await pressButton('Lift ban');
 
     expect(await screen.findByText('Nobody is banned')).toBeOnTheScreen();
+  });
+});
+
+describe('a joined zone that the list simplifies', () => {
+  /** The listed zone is a small square at the center, so that only the exact zone holds the device. */
+  async function launchInsideExactZone() {
+    const context = await startWithProject();
+    const { server, platform, member } = context;
+    const { projects } = server.dependencies.repositories;
+    const { listJoined } = projects;
+    const simplification = { zone: buildZone(PROJECT_CENTER, 0.001), isZoneSimplified: true };
+    projects.listJoined = async (...args) =>
+      (await listJoined(...args)).map(project => ({ ...project, ...simplification }));
+
+    await openProjectsTabAt(platform, member, { ...PROJECT_CENTER, lat: 52.095 });
+    await screen.findByText(/^You’re in the area of/);
+    return context;
+  }
+
+  test('is not downloaded again after a restart', async () => {
+    const { server, platform } = await launchInsideExactZone();
+    const findById = jest.spyOn(server.dependencies.repositories.projects, 'findById');
+
+    await restartApp(platform, { url: 'nabura://projects' });
+
+    await screen.findByText('Your projects');
+    expect(findById).not.toHaveBeenCalled();
+  });
+
+  test('triggers the zone alert with its new outline after an edit', async () => {
+    const { platform, clock, project, organiser } = await launchInsideExactZone();
+    const position = { lat: 52.2, lng: 5.3 };
+    await changeDevice(() => platform.location.emitSample(position));
+    await changeDevice(() => clock.advanceTime(DAY_MS));
+
+    const update = { title: 'Moved project', zone: buildZone(position) };
+    await organiser.client.patch(`/projects/${project.id}`, update);
+    await changeDevice(() => platform.network.setOnline(false));
+    await changeDevice(() => platform.network.setOnline(true));
+
+    expect(await screen.findByText('You’re in the area of Moved project')).toBeOnTheScreen();
   });
 });

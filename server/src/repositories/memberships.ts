@@ -32,7 +32,7 @@ export function createMembershipRepository(database: Database) {
          WHERE project_id = $1 AND (joined_at, user_id) < ($2, $3)
            AND ${matchOptionalValue('role', '$4', role)}
            AND ($5::text IS NULL
-             OR strpos(normalize_search_text(display_name), normalize_search_text($5)) > 0)
+             OR normalize_search_text(display_name) LIKE build_search_pattern($5))
          ORDER BY joined_at DESC, user_id DESC
          LIMIT ${PAGE_QUERY_LIMIT}`,
         [projectId, time, id, role, q],

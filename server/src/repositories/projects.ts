@@ -95,8 +95,7 @@ export function createProjectRepository(database: Database) {
              )::integer
            ) AS distances (distance_m)
          WHERE status <> 'draft'
-           AND ($4::text IS NULL
-             OR strpos(normalize_search_text(title), normalize_search_text($4)) > 0)
+           AND ($4::text IS NULL OR normalize_search_text(title) LIKE build_search_pattern($4))
            AND ${position && !searchText ? IS_NEARBY_PROJECT : 'true'}
            AND NOT ($8 AND id IN (SELECT project_id FROM memberships WHERE user_id = $1))
            AND ($5::integer IS NULL OR (-distance_m, created_at, id) < (-$5, $6, $7))
