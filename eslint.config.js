@@ -148,7 +148,7 @@ module.exports = [
         'error',
         {
           selector:
-            'JSXAttribute[name.name=/(^label|Label|aria-label|^title|^subtitle|^message|^description|^placeholder|^hint|Hint)$/] > Literal',
+            'JSXAttribute[name.name=/(^label|Label|aria-label|^title|^subtitle|^message|^description|^placeholder|^hint|accessibilityHint)$/] > Literal',
           message: 'Text for users must come from t().',
         },
       ],

@@ -32,6 +32,6 @@ test('falls back to English for a missing string', () => {
 
 test('uses the singular for a count of 0 in French', () => {
   expect(createTranslator('fr').t('contributions:commentCount', { count: 0 })).toBe(
-    '0 commentaire',
+    '0\u00A0commentaire',
   );
 });

@@ -13,6 +13,9 @@ const lightPalette = {
     link: '#00707A',
     tint: '#DDF8F4',
     danger: '#C4122F',
+    /** Toasts and the offline banner. */
+    notice: '#111827',
+    onNotice: '#FFFFFF',
     /** Behind the camera and the photo viewer, in both colour schemes. */
     mediaBackground: '#000000',
     mediaScrim: '#000000A6',
@@ -51,6 +54,7 @@ const darkPalette: Palette = {
     link: '#40E0D0',
     tint: '#123533',
     danger: '#FF8A96',
+    notice: '#39424B',
   },
   tones: {
     brand: { foreground: '#40E0D0', background: '#123533' },

@@ -19,9 +19,9 @@ export function Toast({ message, variant }: ToastProps) {
     <Animated.View role="alert" entering={FadeInUp.duration(200)} style={[styles.toast, { top }]}>
       <Icon
         name={variant === 'error' ? 'alert-circle-outline' : 'checkmark-circle-outline'}
-        color="background"
+        color="onNotice"
       />
-      <AppText variant="label" color="background" style={styles.message}>
+      <AppText variant="label" color="onNotice" style={styles.message}>
         {message}
       </AppText>
     </Animated.View>
@@ -39,7 +39,7 @@ const useStyles = createStyleHook(({ colors, shadow }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
-    backgroundColor: colors.text,
+    backgroundColor: colors.notice,
     boxShadow: shadow,
     pointerEvents: 'none',
   },

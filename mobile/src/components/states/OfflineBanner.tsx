@@ -17,8 +17,8 @@ export function OfflineBanner({ isInline = false }: { isInline?: boolean }) {
   }
   return (
     <View role="status" aria-live="polite" style={[styles.banner, !isInline && styles.margins]}>
-      <Icon name="cloud-offline-outline" size={20} color="background" />
-      <AppText variant="label" color="background" style={styles.message}>
+      <Icon name="cloud-offline-outline" size={20} color="onNotice" />
+      <AppText variant="label" color="onNotice" style={styles.message}>
         {t('delivery.offline')}
       </AppText>
     </View>
@@ -33,7 +33,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.input,
-    backgroundColor: colors.text,
+    backgroundColor: colors.notice,
   },
   margins: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   message: { flex: 1 },

@@ -1,8 +1,8 @@
 export const contributions = {
-  commentCount_one: '{{count}} Kommentar',
-  commentCount_other: '{{count}} Kommentare',
-  likeCount_one: '{{count}} Like',
-  likeCount_other: '{{count}} Likes',
+  commentCount_one: '{{count}}\u00A0Kommentar',
+  commentCount_other: '{{count}}\u00A0Kommentare',
+  likeCount_one: '{{count}}\u00A0Like',
+  likeCount_other: '{{count}}\u00A0Likes',
   like: 'Gefällt mir',
   unlike: 'Gefällt mir nicht mehr',
   types: {

@@ -1,8 +1,8 @@
 export const contributions = {
-  commentCount_one: '{{count}} comment',
-  commentCount_other: '{{count}} comments',
-  likeCount_one: '{{count}} like',
-  likeCount_other: '{{count}} likes',
+  commentCount_one: '{{count}}\u00A0comment',
+  commentCount_other: '{{count}}\u00A0comments',
+  likeCount_one: '{{count}}\u00A0like',
+  likeCount_other: '{{count}}\u00A0likes',
   like: 'Like',
   unlike: 'Remove like',
   types: {

@@ -1,8 +1,8 @@
 export const contributions = {
-  commentCount_one: '{{count}} commentaire',
-  commentCount_other: '{{count}} commentaires',
-  likeCount_one: '{{count}} j’aime',
-  likeCount_other: '{{count}} j’aime',
+  commentCount_one: '{{count}}\u00A0commentaire',
+  commentCount_other: '{{count}}\u00A0commentaires',
+  likeCount_one: '{{count}}\u00A0j’aime',
+  likeCount_other: '{{count}}\u00A0j’aime',
   like: 'J’aime',
   unlike: 'Je n’aime plus',
   types: {

@@ -1,8 +1,8 @@
 export const contributions = {
-  commentCount_one: '{{count}} reactie',
-  commentCount_other: '{{count}} reacties',
-  likeCount_one: '{{count}} like',
-  likeCount_other: '{{count}} likes',
+  commentCount_one: '{{count}}\u00A0reactie',
+  commentCount_other: '{{count}}\u00A0reacties',
+  likeCount_one: '{{count}}\u00A0like',
+  likeCount_other: '{{count}}\u00A0likes',
   like: 'Vind ik leuk',
   unlike: 'Like weghalen',
   types: {
