@@ -31,8 +31,9 @@ export function Toast({ message, variant }: ToastProps) {
 const useStyles = createStyleHook(({ colors, shadow }) => ({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    alignSelf: 'center',
+    minWidth: '60%',
+    maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -43,5 +44,5 @@ const useStyles = createStyleHook(({ colors, shadow }) => ({
     boxShadow: shadow,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));
