@@ -125,7 +125,7 @@ describe('recording', () => {
     await restartApp(platform);
 
     expect(await screen.findByText('Recording stopped when you left the app')).toBeOnTheScreen();
-    expect(screen.getByText('Shared · 540 m')).toBeOnTheScreen();
+    expect(screen.getByText('540 m')).toBeOnTheScreen();
   });
 
   test('stops and keeps the stored points when the storage is full', async () => {
@@ -136,7 +136,7 @@ describe('recording', () => {
     await walkNorth(platform, 15, 10);
 
     expect(await screen.findByText(/your phone couldn’t store more/)).toBeOnTheScreen();
-    expect(screen.getByText('Shared · 540 m')).toBeOnTheScreen();
+    expect(screen.getByText('540 m')).toBeOnTheScreen();
   });
 
   test('stops at the maximum point count', async () => {
@@ -152,8 +152,10 @@ describe('Trip questions', () => {
   test('previews what is shared and what stays on the phone', async () => {
     await recordWalk();
 
-    expect(screen.getByText('Shared · 540 m')).toBeOnTheScreen();
-    expect(screen.getByText('Stays on your phone · 360 m')).toBeOnTheScreen();
+    const legend = screen
+      .getAllByText(/^(Shared|Stays on your phone|\d+ m)$/)
+      .map(text => text.props.children);
+    expect(legend).toEqual(['Shared', '540\u00A0m', 'Stays on your phone', '360\u00A0m']);
   });
 
   test('asks for the missing answer', async () => {

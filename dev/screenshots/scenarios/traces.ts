@@ -40,8 +40,9 @@ export const scenarios: Scenario[] = [
       const { t, capture, failRequests, playRoute, scrollToText, setDeviceState, tapControl } =
         context;
       await startWalkWithZone(context);
-      await playRoute(LANDMARKS.park, 'walk');
+      await playRoute(getStreetPosition('Parklaan', -0.5), 'walk');
       await capture('Recording');
+      await playRoute(LANDMARKS.park, 'walk');
       await tapControl(t('traces:recording.stop'));
       await capture('Trip questions');
       await tapControl(t('traces:questions.save'));
@@ -76,6 +77,22 @@ export const scenarios: Scenario[] = [
       await capture('History, trip on the phone only');
       await tapControl(t('traces:history.today'));
       await capture('Trace detail, on the phone only');
+    },
+  },
+  {
+    name: 'Trip without a zone',
+    login: 'surveyor',
+    run: async ({ t, capture, openLink, playRoute, setDeviceState, tapControl, waitForText }) => {
+      await openLink('nabura://traces');
+      await tapControl(t('traces:start.cycle'));
+      await tapControl(t('traces:start.offerSkip'));
+      await waitForText(t('traces:recording.cycle'));
+      await playRoute(LANDMARKS.lock, 'cycle');
+      await setDeviceState({ isInForeground: false });
+      await setDeviceState({ isInForeground: true });
+      await capture('Trip questions, no zone');
+      await tapControl(t('actions.close'));
+      await capture('Discard trip');
     },
   },
   {

@@ -23,6 +23,7 @@ export function MapPanel({ footer, style, children }: MapPanelProps) {
   return (
     <View style={[styles.panel, style]}>
       <ScrollView
+        tabIndex={0}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, !footer && bottomPadding]}
       >

@@ -69,7 +69,7 @@ export function PurposeChart({ query }: { query: PatternQuery }) {
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { minWidth: '30%' },
+  text: { minWidth: '33%' },
   bar: { flex: 1 },
-  count: { minWidth: '22%' },
+  count: { minWidth: '30%' },
 });

@@ -74,5 +74,5 @@ export const RecordingMap = memo(function RecordingMapView({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  followButton: { position: 'absolute', right: spacing.lg, bottom: PANEL_OVERLAP + spacing.xxl },
+  followButton: { position: 'absolute', right: spacing.lg, bottom: PANEL_OVERLAP + spacing.lg },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinFacts } from '../../i18n/formatters';
 import type { TripLine } from '../../location/liveLine';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -28,9 +27,12 @@ function LegendRow({ part, distanceM }: { part: keyof TripLine; distanceM: numbe
         <Path d="M3 11 H21" strokeLinecap="round" {...strokeProps} />
       </Svg>
       <View style={styles.text}>
-        <AppText variant="bodyStrong">
-          {joinFacts(t(`sharing.${part}`), formatDistance(distanceM))}
-        </AppText>
+        <View style={styles.row}>
+          <AppText variant="bodyStrong" style={styles.text}>
+            {t(`sharing.${part}`)}
+          </AppText>
+          <AppText variant="bodyStrong">{formatDistance(distanceM)}</AppText>
+        </View>
         <AppText variant="secondary" color="textMuted">
           {t(`sharing.${part}Message`)}
         </AppText>

@@ -10,7 +10,7 @@ import { PRIVACY_ZONE_PIN } from './appearances';
 import { convertToPointsAtZoomZero } from './mapScale';
 import { createPrivacyZoneSource } from './tripSources';
 
-const MAP_HEIGHT = 250;
+const MAP_HEIGHT = 220;
 
 interface ZoneCenterFieldProps {
   center: Position | null;

@@ -114,7 +114,7 @@ export function PatternsScreen({ route }: ScreenProps<'Patterns'>) {
 const styles = StyleSheet.create({
   map: { flex: 1 },
   filters: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
-  ownTripButton: { position: 'absolute', right: spacing.lg, bottom: PANEL_OVERLAP + spacing.xxl },
+  ownTripButton: { position: 'absolute', right: spacing.lg, bottom: PANEL_OVERLAP + spacing.lg },
   // A height that followed the content would resize the map, which would change the content.
-  panel: { height: '38%' },
+  panel: { height: '38%', minHeight: 296 },
 });

@@ -70,7 +70,11 @@ export function PrivacyZoneFormScreen({ navigation, route }: ScreenProps<'Privac
 
   return (
     <Screen>
-      <ScreenHeader isModal title={t(zoneId ? 'zones.editTitle' : 'zones.newTitle')}>
+      <ScreenHeader
+        hasOfflineBanner={false}
+        isModal
+        title={t(zoneId ? 'zones.editTitle' : 'zones.newTitle')}
+      >
         {!!zoneId && (
           <IconButton
             variant="plain"

@@ -28,7 +28,7 @@ export function PrivacyZoneListScreen({ navigation }: ScreenProps<'PrivacyZones'
 
   return (
     <Screen>
-      <ScreenHeader title={t('zones.title')} />
+      <ScreenHeader hasOfflineBanner={false} title={t('zones.title')} />
       {zones.length === 0 ? (
         <ScrollContent>
           <EmptyView
