@@ -1,4 +1,5 @@
 import { INVITE_LIFETIME_MS, inviteSchema } from '@nabura/domain/invites';
+import sharp from 'sharp';
 
 import { createClient, readAllPages } from '../factories/clients';
 import { createInvite } from '../factories/invites';
@@ -203,12 +204,13 @@ describeBothStores('invites', server => {
       expect(response).toMatchObject({ status: 404, type: 'text/html' });
     });
 
-    test('has a QR code as a PNG image', async () => {
+    test('has a QR code as a PNG image for print', async () => {
       const { project, member } = await createProjectWithMember(server);
 
       const response = await member.client.get(`/projects/${project.id}/qr-code`);
 
       expect(response).toMatchObject({ status: 200, type: 'image/png' });
+      expect((await sharp(response.body).metadata()).width).toBeGreaterThan(900);
     });
 
     test('of a draft has no QR code for a member', async () => {

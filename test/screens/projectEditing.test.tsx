@@ -81,6 +81,23 @@ describe('a new project', () => {
     expect(await screen.findByText('Draft')).toBeOnTheScreen();
   });
 
+  test('can be edited while it is unsent', async () => {
+    const { server, platform } = await fillForm();
+    await changeDevice(() => platform.network.setOnline(false));
+    await pressButton('Create project');
+    await screen.findByText('Waiting to send');
+    await changeDevice(() => platform.links.emitUrl('nabura://unsent'));
+
+    await pressButton('Edit');
+    await enterText('Project name', 'Calm streets');
+    await changeDevice(() => platform.network.setOnline(true));
+    await pressButton('Create project');
+
+    await waitFor(() =>
+      expect(server.tables.projects).toMatchObject([{ title: 'Calm streets', zone: ZONE }]),
+    );
+  });
+
   test('keeps its input when the app is killed', async () => {
     const { platform } = await fillForm();
 
@@ -152,7 +169,7 @@ describe('the zone editor', () => {
   test('restores a deleted corner with Undo', async () => {
     await openEditor();
     await changeDevice(() => listMarkers()[0].onPress());
-    await pressButton('Delete corner');
+    await pressButton('Delete');
     expect(listMarkers()).toHaveLength(3);
 
     await pressButton('Undo');
@@ -182,6 +199,16 @@ describe('the zone editor', () => {
     await pressButton(/km²$/);
 
     expect(getDrawnZone()).toEqual(geometry);
+  });
+
+  test('ignores a tap while the corners are too many to show', async () => {
+    const { platform } = await openEditor();
+    await importFile(platform, buildRoundZone(300));
+    await screen.findByText(/^Zoom in/);
+
+    await fireMapEvent('press', { lat: 52.09, lng: 5.12 });
+
+    expect(getDrawnZone()).toEqual(buildRoundZone(300));
   });
 
   test('says to export projected coordinates as WGS 84', async () => {

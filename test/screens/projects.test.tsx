@@ -49,6 +49,18 @@ describe('the Projects tab', () => {
     expect(await screen.findAllByText(project.title)).toHaveLength(1);
   });
 
+  test('loads the joined projects too on "Try again"', async () => {
+    const { platform, project, member } = await startWithProject();
+    platform.network.interceptRequests(() => 503);
+    await launchApp(platform, { account: member, url: 'nabura://projects' });
+    await screen.findByText('That didn’t load');
+    platform.network.interceptRequests(() => undefined);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(project.title)).toBeOnTheScreen();
+  });
+
   test('finds a project by name without the location permission', async () => {
     const { server, platform, clock, project, visitor } = await startWithProject();
     await createProject(server, DISTANT_PROJECT);

@@ -1,6 +1,7 @@
 import { idSchema } from '@nabura/domain/primitives';
 import { buildProjectUrl } from '@nabura/domain/projectLinks';
-import { toBuffer } from 'qrcode';
+import { toString as renderQrCode } from 'qrcode';
+import sharp from 'sharp';
 
 import type { Dependencies } from '../dependencies';
 import type { PublicProject } from '../repositories/projects';
@@ -41,5 +42,10 @@ export async function renderProjectQrCode(
   projectId: string,
 ): Promise<Buffer> {
   assertCanReadProject(await repositories.projects.findAccess(projectId, userId));
-  return toBuffer(buildProjectUrl(config.publicUrl, projectId), { scale: QR_CODE_SCALE });
+
+  // qrcode's own PNG encoder would block the event loop. At 72 dpi one module is one pixel.
+  const svg = await renderQrCode(buildProjectUrl(config.publicUrl, projectId), { type: 'svg' });
+  return sharp(Buffer.from(svg), { density: 72 * QR_CODE_SCALE })
+    .png()
+    .toBuffer();
 }

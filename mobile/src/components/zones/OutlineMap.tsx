@@ -67,7 +67,7 @@ export function OutlineMap({ editor, camera: { mapRef, moveCamera } }: OutlineMa
           initialCamera={zone ? createZoneCamera(zone, OUTLINE_MAP_PADDING) : startCamera}
           sources={sources}
           markers={markers ?? []}
-          onPress={editor.placeCorner}
+          onPress={markers || editor.selectedPath ? editor.placeCorner : undefined}
           onGestureStart={releaseCamera}
           onViewportChange={viewport => setBounds(viewport.bounds)}
         />

@@ -74,7 +74,7 @@ export function ZoneEditor({ initialZone, saveLabel, onSave }: ZoneEditorProps) 
         <Footer>
           <PillButton
             variant="danger"
-            label={t('zone.deleteCorner')}
+            label={t('common:actions.delete')}
             onPress={() => editor.deleteCorner(selectedPath)}
           />
           <PillButton

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { MapInsets } from '../../platform/maps';
 import { useTheme } from '../../styles/theme';
 import { BaseMap } from '../map/BaseMap';
-import { MAP_PADDING } from '../map/mapCameras';
 import { createZoneSource } from '../map/mapSources';
 
 /** A fixed map that shows the whole zone. It fills its parent. */
-export function ZoneMap({ zone, padding = MAP_PADDING }: { zone: Zone; padding?: MapInsets }) {
+export function ZoneMap({ zone, padding }: { zone: Zone; padding: MapInsets }) {
   const { t } = useTranslation('projects');
   const theme = useTheme();
   const bounds = useMemo(() => getZoneBoundingBox(zone), [zone]);

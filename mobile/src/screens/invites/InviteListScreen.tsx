@@ -12,7 +12,6 @@ import { EmptyView } from '../../components/states/EmptyView';
 import { useRevokeInvite } from '../../hooks/invites/useRevokeInvite';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePersonName } from '../../hooks/usePersonName';
-import { joinFacts } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useListInvitesInfiniteQuery } from '../../store/invitesApi';
 
@@ -27,7 +26,7 @@ function InviteCard({ invite }: { invite: Invite }) {
     <ListCard
       leading={<Avatar person={invite.creator} />}
       title={code}
-      subtitle={joinFacts(creatorName, t('list.until', { date: formatDate(invite.expiresAt) }))}
+      subtitle={`${creatorName}\n${t('list.until', { date: formatDate(invite.expiresAt) })}`}
       trailing={
         <IconButton
           icon="trash-outline"

@@ -17,7 +17,6 @@ import { FloatingHeader } from '../../components/layout/FloatingHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { MAP_PADDING } from '../../components/map/mapCameras';
 import { ProjectActions } from '../../components/projects/ProjectActions';
 import { ProjectBadges } from '../../components/projects/ProjectBadges';
 import { ProjectDescription } from '../../components/projects/ProjectDescription';
@@ -34,10 +33,14 @@ import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useProjectSubscription } from '../../hooks/useRealtime';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useGetProjectQuery } from '../../store/projectsApi';
-import { spacing } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 
 /** The height of the map below the status bar. */
 const MAP_HEIGHT = 190;
+
+/** Keeps the zone clear of the header's buttons. */
+const BUTTON_CLEARANCE = sizes.touchTarget + spacing.xl;
+const MAP_PADDING = { left: BUTTON_CLEARANCE, right: BUTTON_CLEARANCE, bottom: spacing.xl };
 
 function ProjectDetail({ project }: { project: Project }) {
   const { t } = useTranslation(['projects', 'invites', 'common']);

@@ -17,7 +17,7 @@ import { NearbyProjectHeading } from '../../components/projects/NearbyProjectHea
 import { ProjectCard } from '../../components/projects/ProjectCard';
 import { EmptyView } from '../../components/states/EmptyView';
 import { NextPageStatus } from '../../components/states/NextPageStatus';
-import { useTagRefreshControl } from '../../hooks/projects/useTagRefreshControl';
+import { useTagRefetch } from '../../hooks/projects/useTagRefreshControl';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useSearchProjectsInfiniteQuery } from '../../store/projectsApi';
@@ -31,7 +31,7 @@ export function ProjectListScreen() {
   const hasJoinedProjects = !!useJoinedProjects()?.length;
 
   const query = useSearchProjectsInfiniteQuery({ q: searchText });
-  const refreshControl = useTagRefreshControl(['Project', 'Person']);
+  const refetch = useTagRefetch(['Project', 'Person']);
 
   const inviteAction = {
     label: t('invites:entry.title'),
@@ -93,9 +93,8 @@ export function ProjectListScreen() {
       </View>
       <PagedList
         key={searchText ? 'search' : 'nearby'}
-        query={query}
+        query={{ ...query, refetch }}
         renderItem={({ item }) => <ProjectCard project={item} />}
-        refreshControl={refreshControl}
         ListHeaderComponent={searchText ? null : header}
         ListFooterComponent={footer}
         emptyView={renderEmptyView()}

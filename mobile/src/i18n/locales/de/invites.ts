@@ -33,7 +33,7 @@ export const invites = {
   },
   list: {
     title: 'Aktive Einladungen',
-    until: 'bis {{date}}',
+    until: 'Bis {{date}}',
     revoke: '{{code}} widerrufen',
     emptyTitle: 'Keine aktiven Einladungen',
     emptyMessage: 'Eine Einladung steht hier, bis sie abläuft oder widerrufen wird.',

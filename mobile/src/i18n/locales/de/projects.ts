@@ -3,7 +3,7 @@ export const projects = {
     search: 'Projekt nach Namen suchen',
     joined: 'Deine Projekte',
     nearby: 'In der Nähe',
-    insideZone: 'du\u00A0bist\u00A0hier',
+    insideZone: 'vor\u00A0Ort',
     locationTitle: 'Sieh, was in deiner Nähe ist',
     locationMessage: 'Ohne Standort kannst du nach Namen suchen oder eine Einladung nutzen.',
     emptyTitle: 'Hier gibt es noch keine Projekte',
@@ -118,14 +118,13 @@ export const projects = {
     squareKilometers: '{{value}}\u00A0km²',
     undo: 'Rückgängig',
     clear: 'Neu anfangen',
-    deleteCorner: 'Ecke löschen',
     hints: {
       start:
         'Tippe auf die Karte, um die Ecken der Reihe nach zu setzen. Du brauchst mindestens drei.',
       adjust:
         'Tippe auf die Karte für eine neue Ecke. Ziehe eine Ecke oder tippe sie an, um sie zu ändern.',
       selected: 'Tippe auf die Karte, um diese Ecke dorthin zu verschieben.',
-      zoomIn: 'Zoome hinein, um einzelne Ecken zu verschieben oder zu löschen.',
+      zoomIn: 'Zoome hinein, um Ecken zu setzen, zu verschieben oder zu löschen.',
     },
     violations: {
       selfIntersection:

@@ -31,7 +31,7 @@ export const invites = {
   },
   list: {
     title: 'Active invites',
-    until: 'until {{date}}',
+    until: 'Until {{date}}',
     revoke: 'Revoke {{code}}',
     emptyTitle: 'No active invites',
     emptyMessage: 'An invite stays here until it expires or is revoked.',

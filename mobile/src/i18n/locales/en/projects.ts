@@ -116,12 +116,11 @@ export const projects = {
     squareKilometers: '{{value}}\u00A0km²',
     undo: 'Undo',
     clear: 'Start over',
-    deleteCorner: 'Delete corner',
     hints: {
       start: 'Tap the map to place the corners, one after the other. You need at least three.',
       adjust: 'Tap the map to add a corner. Drag a corner, or tap it to move or delete it.',
       selected: 'Tap the map to move this corner there.',
-      zoomIn: 'Zoom in to move or delete single corners.',
+      zoomIn: 'Zoom in to add, move or delete corners.',
     },
     violations: {
       selfIntersection: 'The outline crosses itself. Move or delete a corner of the marked lines.',

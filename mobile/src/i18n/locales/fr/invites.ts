@@ -34,7 +34,7 @@ export const invites = {
   },
   list: {
     title: 'Invitations en cours',
-    until: 'jusqu’au {{date}}',
+    until: 'Jusqu’au {{date}}',
     revoke: 'Révoquer {{code}}',
     emptyTitle: 'Aucune invitation en cours',
     emptyMessage: 'Une invitation reste ici jusqu’à son expiration ou sa révocation.',

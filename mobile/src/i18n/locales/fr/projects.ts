@@ -117,14 +117,13 @@ export const projects = {
     squareKilometers: '{{value}}\u00A0km²',
     undo: 'Annuler la modification',
     clear: 'Recommencer',
-    deleteCorner: 'Retirer le point',
     hints: {
       start:
         'Touchez la carte pour placer les points l’un après l’autre. Il en faut au moins trois.',
       adjust:
         'Touchez la carte pour ajouter un point. Faites glisser un point, ou touchez-le pour le modifier.',
       selected: 'Touchez la carte pour y déplacer ce point.',
-      zoomIn: 'Zoomez pour déplacer ou retirer des points.',
+      zoomIn: 'Zoomez pour ajouter, déplacer ou retirer des points.',
     },
     violations: {
       selfIntersection: 'Le contour se croise. Déplacez ou retirez un point des lignes marquées.',

@@ -31,7 +31,7 @@ export const invites = {
   },
   list: {
     title: 'Actieve uitnodigingen',
-    until: 'tot {{date}}',
+    until: 'Tot {{date}}',
     revoke: '{{code}} intrekken',
     emptyTitle: 'Geen actieve uitnodigingen',
     emptyMessage: 'Een uitnodiging staat hier tot ze verloopt of wordt ingetrokken.',

@@ -116,14 +116,13 @@ export const projects = {
     squareKilometers: '{{value}}\u00A0km²',
     undo: 'Ongedaan maken',
     clear: 'Opnieuw beginnen',
-    deleteCorner: 'Hoek wissen',
     hints: {
       start:
         'Tik op de kaart om de hoeken een voor een te plaatsen. Je hebt er minstens drie nodig.',
       adjust:
         'Tik op de kaart voor een extra hoek. Sleep een hoek, of tik erop om hem te verplaatsen of te wissen.',
       selected: 'Tik op de kaart om deze hoek daarheen te verplaatsen.',
-      zoomIn: 'Zoom in om losse hoeken te verplaatsen of te wissen.',
+      zoomIn: 'Zoom in om hoeken toe te voegen, te verplaatsen of te wissen.',
     },
     violations: {
       selfIntersection:
