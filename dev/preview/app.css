@@ -94,3 +94,26 @@ body > div[style*='safe-area-inset-top'] {
   box-shadow: inset 0 0 0 1.5px;
   text-align: center;
 }
+
+/* react-native-web draws a switch as a track and a thumb. These rules give it a phone's shape. */
+#app div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+
+  & > div:first-child {
+    height: 100%;
+    border-radius: 15px !important;
+  }
+
+  & > div:nth-child(2) {
+    width: 26px !important;
+    height: 26px !important;
+    margin: 2px !important;
+    left: 0;
+    background: #ffffff !important;
+  }
+
+  &:has(> input:checked) > div:nth-child(2) {
+    left: 20px;
+  }
+}

@@ -1,10 +1,14 @@
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+/** Keeps the toast above the tab bar or a form's footer. */
+const FOOTER_CLEARANCE = 88;
 
 export interface ToastProps {
   message: string;
@@ -13,27 +17,26 @@ export interface ToastProps {
 
 export function Toast({ message, variant }: ToastProps) {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const bottom = useSafeAreaInsets().bottom + FOOTER_CLEARANCE;
 
   return (
-    <Animated.View role="alert" entering={FadeInUp.duration(200)} style={[styles.toast, { top }]}>
-      <Icon
-        name={variant === 'error' ? 'alert-circle-outline' : 'checkmark-circle-outline'}
-        color="onNotice"
-      />
-      <AppText variant="label" color="onNotice" style={styles.message}>
-        {message}
-      </AppText>
-    </Animated.View>
+    <KeyboardStickyView style={[styles.anchor, { bottom }]}>
+      <Animated.View role="alert" entering={FadeInDown.duration(200)} style={styles.toast}>
+        <Icon
+          name={variant === 'error' ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+          color="onNotice"
+        />
+        <AppText variant="label" color="onNotice" style={styles.message}>
+          {message}
+        </AppText>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyleHook(({ colors, shadow }) => ({
+  anchor: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    alignSelf: 'center',
-    minWidth: '60%',
-    maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -42,7 +45,6 @@ const useStyles = createStyleHook(({ colors, shadow }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.notice,
     boxShadow: shadow,
-    pointerEvents: 'none',
   },
   message: { flexShrink: 1 },
 }));
