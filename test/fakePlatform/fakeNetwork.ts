@@ -58,6 +58,8 @@ export async function startFakeNetwork(server) {
   const proxy = createServer((incoming, outgoing) =>
     handleRequest(incoming, outgoing).catch(() => outgoing.destroy()),
   ).listen(0, '127.0.0.1');
+  // A long render can block the event loop past the idle timeout, which resets a reused socket.
+  proxy.keepAliveTimeout = 0;
   await once(proxy, 'listening');
 
   return {
