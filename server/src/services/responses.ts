@@ -11,13 +11,25 @@ import { assertCanModerateProject, assertFound } from './assertions';
 import { getQuestionnaire } from './questionnaires';
 
 /**
- * Removes the user's id. The pseudonym derives from the response's random id, so it links to
+ * Omits the user's id. The pseudonym derives from the response's random id, so it links to
  * neither the account nor that account's responses to other questionnaires.
  */
 export function toSubmittedResponse(row: ResponseRow): SubmittedResponse {
-  const { userId: _userId, surveyorName, ...fields } = row;
   const pseudonym = `R-${row.id.slice(-8).toUpperCase()}`;
-  return { ...fields, respondent: surveyorName || pseudonym, status: 'submitted' };
+
+  return {
+    id: row.id,
+    questionnaireId: row.questionnaireId,
+    respondent: row.surveyorName || pseudonym,
+    answers: row.answers,
+    lat: row.lat,
+    lng: row.lng,
+    accuracyM: row.accuracyM,
+    photoKeys: row.photoKeys,
+    status: 'submitted',
+    completedAt: row.completedAt,
+    submittedAt: row.submittedAt,
+  };
 }
 
 function getPageRange(questionnaireId: string, query: PageQuery) {

@@ -129,7 +129,7 @@ export const questionnaires = {
     map: 'Carte',
   },
   site: {
-    title: 'Que relevez-vous?',
+    title: 'Que relevez-vous\u00A0?',
     hint: 'Vérifiez le repère et ajoutez des photos. Les organisateurs verront votre nom.',
     locating: 'Recherche de la position…',
     accuracy: 'Précision de {{value}}\u00A0m',
@@ -176,7 +176,7 @@ export const questionnaires = {
     moveDown: 'Descendre',
     duplicateQuestion: 'Dupliquer la question',
     removeQuestion: 'Retirer la question',
-    removalTitle: 'Retirer cette question?',
+    removalTitle: 'Retirer cette question\u00A0?',
     removalMessage: 'Ce que vous y avez écrit sera perdu.',
     settings: 'Réglages',
     opensAt: 'Ouverture',
