@@ -1,68 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
 import { measureDistanceM } from '@nabura/domain/geometry';
 import fc from 'fast-check';
 
-import { measureTrip } from '../../mobile/src/location/tripTotals';
-import { openSession } from '../../mobile/src/store/session';
 import { savePrivacyZone } from '../../mobile/src/store/traces/privacyZoneActions';
-import { deleteTrip, saveTrip } from '../../mobile/src/store/traces/tripActions';
+import { PRIVACY_ZONE_COLLECTION } from '../../mobile/src/store/traces/privacyZoneStorage';
+import { deleteTrip } from '../../mobile/src/store/traces/tripActions';
 import { tracesApi } from '../../mobile/src/store/tracesApi';
 import { measureClearanceM, tripWithZonesArbitrary } from '../factories/traceArbitraries';
 import { buildSegment, createTrace, movePosition } from '../factories/traces';
-import { createResident } from '../factories/users';
-import { runAfterTest, startEnvironment, storeSignIn } from '../support/environment';
+import { startEnvironment } from '../support/environment';
+import { openDevice } from '../support/traceDevice';
 import { buildPrivacyZone, HOME, readDeviceStorage } from '../support/traceSteps';
 
 const PROPERTY_OPTIONS = { numRuns: 25 };
 const WALK_FROM_HOME = buildSegment({ distanceM: 1000 });
-
-/** Signs a new resident in without rendering. `account` is the app's and `resident` the server's. */
-async function openDevice(environment = null) {
-  const { server, platform } = environment ?? (await startEnvironment());
-  const resident = await createResident(server);
-  await storeSignIn(platform, resident, { locationPermission: 'denied' });
-  const session = await openSession(platform);
-  const account = session.getAccount();
-  runAfterTest(session.close);
-  platform.network.requests.length = 0;
-
-  async function savePoints(points) {
-    const trace = { id: randomUUID(), mode: 'walk', segments: [points], tripAnswer: null };
-    await saveTrip(account, { trace, totals: measureTrip(points) }, 'Walk');
-    return trace.id;
-  }
-
-  function waitForAttempt() {
-    return new Promise(resolve => account.outbox.subscribeToAttempts(resolve));
-  }
-
-  async function flushOutbox() {
-    platform.network.interceptRequests();
-    platform.network.setOnline(true);
-    while (account.outbox.listItems().length > 0) {
-      expect((await waitForAttempt()).failure).toBeNull();
-    }
-  }
-
-  const listStoredSegments = () => server.tables.traces.flatMap(trace => trace.segments);
-  const listSentSegments = method =>
-    platform.network.requests
-      .filter(request => request.method === method)
-      .flatMap(request => JSON.parse(request.body).segments);
-
-  return {
-    server,
-    platform,
-    resident,
-    account,
-    savePoints,
-    waitForAttempt,
-    flushOutbox,
-    listSentSegments,
-    listStoredSegments,
-  };
-}
 
 async function saveZones(account, zones) {
   await Promise.all(zones.map(zone => savePrivacyZone(account, zone)));
@@ -205,6 +155,31 @@ test('a zone that is added and renamed offline is applied after reconnecting', a
   await flushOutbox();
 
   expect(listStoredSegments()).toEqual([WALK_FROM_HOME.slice(18)]);
+});
+
+test('deleting a zone does not restore its points in an unsent trace', async () => {
+  const { platform, account, savePoints, flushOutbox, listSentSegments } = await openDevice();
+  const zone = buildPrivacyZone();
+  platform.network.setOnline(false);
+  await savePoints(WALK_FROM_HOME);
+  await savePrivacyZone(account, zone);
+
+  await account.storage.getCollection(PRIVACY_ZONE_COLLECTION).removeRecord(zone.id);
+  await flushOutbox();
+
+  expect(listSentSegments('POST')).toEqual([WALK_FROM_HOME.slice(18)]);
+});
+
+test('an unsent trace is trimmed when nothing but the zone itself was stored', async () => {
+  const { platform, account, savePoints, flushOutbox, listSentSegments } = await openDevice();
+  const zone = buildPrivacyZone();
+  platform.network.setOnline(false);
+  await savePoints(WALK_FROM_HOME);
+
+  await account.storage.getCollection(PRIVACY_ZONE_COLLECTION).putRecord(zone.id, zone);
+  await flushOutbox();
+
+  expect(listSentSegments('POST')).toEqual([WALK_FROM_HOME.slice(18)]);
 });
 
 test('a zone that is enlarged during its own replacement is applied at the new size', async () => {

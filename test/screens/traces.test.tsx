@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createProject } from '../factories/projects';
+import { createProject, createProjectWithMember } from '../factories/projects';
 import { measureClearanceM } from '../factories/traceArbitraries';
 import { createTrace, createTracesOfNewResidents, movePosition } from '../factories/traces';
 import { changeDevice, launchApp, restartApp } from '../support/app';
@@ -152,6 +152,26 @@ describe('privacy zones', () => {
 
     await waitFor(() => expect(banner).not.toBeOnTheScreen());
     expect(measureClearanceM(server.tables.traces[0].segments, HOME)).toBeGreaterThan(200);
+  });
+
+  test('sends no position for an unposted pin inside a zone', async () => {
+    const { server, platform } = await startResidentEnvironment();
+    const { member } = await createProjectWithMember(server);
+    const [center, outsidePosition] = [33, 900].map(northM => movePosition(HOME, northM));
+    await storePrivacyZone(platform, member, { center });
+    await launchApp(platform, { account: member, url: 'nabura://map' });
+    await fireMapEvent('longPress', center);
+
+    await enterText('Title', 'A bench by the door');
+    await changeDevice(() => platform.clock.advanceTime(1000));
+    await fireMapEvent('press', outsidePosition);
+
+    const listLatitudes = path =>
+      platform.network.listRequests('GET', path).map(({ query }) => Number(query.lat));
+    await waitFor(() => expect(listLatitudes('/geo/reverse')).toEqual([outsidePosition.lat]));
+    await waitFor(() =>
+      expect(listLatitudes('/contributions/similar')).toEqual([outsidePosition.lat]),
+    );
   });
 
   test('keeps an upload that a new zone empties in the history', async () => {

@@ -22,7 +22,7 @@ export const traceUploadKind: OutboxKind<TraceUpload> = {
   async sendPayload({ trace, totals }, context) {
     const { dispatch, storage } = context;
 
-    // A zone can be added while the item waits, so every attempt trims again.
+    // The app can end between storing a zone and trimming this item, so every attempt trims.
     const segments = trimAtCurrentZones(storage, trace.segments).shared;
     const isDeviceOnly = segments.length === 0;
     const storedTrace = isDeviceOnly ? null : await dispatch(postTrace({ ...trace, segments }));
