@@ -9,6 +9,7 @@ import { readUnreadCount } from '../factories/notifications';
 import { changeDevice, launchApp } from '../support/app';
 import { startEnvironment } from '../support/environment';
 import { pressButton, pressControl } from '../support/interactions';
+import { startWalkAtHome } from '../support/traceSteps';
 
 describe('Updates', () => {
   test('raises the badge for a new comment, whose entry opens the contribution', async () => {
@@ -74,6 +75,17 @@ describe('reminders', () => {
     }
 
     expect(promptCounts).toEqual([0, 1, 1, 1]);
+  });
+
+  test('never ask for the permission during a trace', async () => {
+    const { server, platform } = await startWalkAtHome();
+    const { event } = await createProjectWithEvent(server);
+
+    await changeDevice(() => platform.links.emitUrl(`nabura://event/${event.id}`));
+    await pressControl('radio', 'Going');
+
+    await screen.findByText('Robin Visser · You');
+    expect(platform.notifications.permission.promptCount).toBe(0);
   });
 
   test('are scheduled for an RSVP that is still unsent', async () => {

@@ -29,9 +29,9 @@ function listParticipantIds(tables, { id, projectId }) {
 }
 
 export function toChallengeSummary(tables, row, userId) {
-  const { createdBy: _createdBy, ...fields } = row;
+  const { id, projectId, title, metric, target, startsAt, endsAt, createdAt } = row;
   return {
-    ...fields,
+    ...{ id, projectId, title, metric, target, startsAt, endsAt, createdAt },
     type: 'challenge',
     isParticipating: listParticipantIds(tables, row).includes(userId),
     progressValue: measureProgress(tables, row, userId),

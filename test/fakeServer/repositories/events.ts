@@ -17,11 +17,13 @@ export function getProjectFields(tables, row, userId) {
 
 export function createEventRepository(tables) {
   function toSummary(row, userId) {
-    const { description: _description, revision: _revision, createdBy: _creator, ...fields } = row;
+    const { id, projectId, title, placeName, lat, lng, startsAt, endsAt } = row;
     const attendees = listAttendees(tables, row.id);
     return {
-      ...fields,
+      ...{ id, projectId, title, placeName, lat, lng, startsAt, endsAt },
       type: 'event',
+      isCancelled: row.isCancelled,
+      createdAt: row.createdAt,
       goingCount: attendees.filter(matchFields({ answer: 'going' })).length,
       maybeCount: attendees.filter(matchFields({ answer: 'maybe' })).length,
       rsvpAnswer: tables.rsvps.find(matchFields({ eventId: row.id, userId }))?.answer ?? null,

@@ -4,7 +4,7 @@ import {
   CHALLENGE_TITLE_MAX_LENGTH,
 } from '@nabura/domain/challenges';
 import type { ChallengeInput } from '@nabura/domain/challenges';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -4,7 +4,7 @@ import {
   EVENT_TITLE_MAX_LENGTH,
 } from '@nabura/domain/events';
 import type { EventInput } from '@nabura/domain/events';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';

@@ -33,8 +33,8 @@ export const challenges = {
   timing: {
     startsOn: 'ab {{date}}',
     lastDay: 'letzter Tag',
-    daysLeft_one: 'noch {{count}}\u00A0Tag',
-    daysLeft_other: 'noch {{count}}\u00A0Tage',
+    daysLeft_one: 'noch\u00A0{{count}}\u00A0Tag',
+    daysLeft_other: 'noch\u00A0{{count}}\u00A0Tage',
     ended: 'beendet',
   },
   completed: {

@@ -5,7 +5,7 @@ export const events = {
   filters: {
     label: 'Veranstaltungen anzeigen',
     upcoming: 'Demnächst',
-    own: 'Meine Termine',
+    own: 'Zugesagt',
     past: 'Vorbei',
   },
   empty: {

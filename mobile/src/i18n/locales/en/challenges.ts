@@ -33,8 +33,8 @@ export const challenges = {
   timing: {
     startsOn: 'starts {{date}}',
     lastDay: 'last day',
-    daysLeft_one: '{{count}}\u00A0day left',
-    daysLeft_other: '{{count}}\u00A0days left',
+    daysLeft_one: '{{count}}\u00A0day\u00A0left',
+    daysLeft_other: '{{count}}\u00A0days\u00A0left',
     ended: 'ended',
   },
   completed: {

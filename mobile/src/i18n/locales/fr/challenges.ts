@@ -34,8 +34,8 @@ export const challenges = {
   timing: {
     startsOn: 'dès le {{date}}',
     lastDay: 'dernier jour',
-    daysLeft_one: 'encore {{count}}\u00A0jour',
-    daysLeft_other: 'encore {{count}}\u00A0jours',
+    daysLeft_one: 'encore\u00A0{{count}}\u00A0jour',
+    daysLeft_other: 'encore\u00A0{{count}}\u00A0jours',
     ended: 'terminé',
   },
   completed: {

@@ -50,7 +50,7 @@ export const events = {
   attendees: {
     title: 'Qui vient',
     closedTitle: 'Qui s’était inscrit',
-    going: 'Vient',
+    going: 'Oui',
     maybe: 'Peut-être',
     emptyTitle: 'Personne pour l’instant',
     emptyMessage:

@@ -34,8 +34,8 @@ export const challenges = {
   timing: {
     startsOn: 'begint op {{date}}',
     lastDay: 'laatste dag',
-    daysLeft_one: 'nog {{count}}\u00A0dag',
-    daysLeft_other: 'nog {{count}}\u00A0dagen',
+    daysLeft_one: 'nog\u00A0{{count}}\u00A0dag',
+    daysLeft_other: 'nog\u00A0{{count}}\u00A0dagen',
     ended: 'afgelopen',
   },
   completed: {

@@ -49,7 +49,7 @@ export const events = {
   attendees: {
     title: 'Wie komen er',
     closedTitle: 'Wie zich had aangemeld',
-    going: 'Komt',
+    going: 'Ja',
     maybe: 'Misschien',
     emptyTitle: 'Nog niemand',
     emptyMessage: 'Buren die komen of misschien komen, staan hier met hun naam.',
