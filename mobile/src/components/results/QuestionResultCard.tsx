@@ -25,11 +25,6 @@ export function QuestionResultCard({
   const { question, answerCount, totals, texts, photoKeys, pins } = result;
 
   const isScale = question.kind === 'scale';
-  // The options of a single choice often have an order of their own, such as a frequency.
-  const sortedTotals =
-    question.kind === 'multi'
-      ? [...totals].sort((first, second) => second.count - first.count)
-      : totals;
   const hasAnswerList = answerCount > 0 && totals.length === 0;
 
   const subtitle = joinFacts(
@@ -55,7 +50,7 @@ export function QuestionResultCard({
       pins={pins}
       onSeeAll={hasAnswerList ? openAnswerList : undefined}
     >
-      {sortedTotals.map(({ value, count }) => (
+      {totals.map(({ value, count }) => (
         <ChartBar
           key={value}
           label={typeof value === 'number' ? formatScaleValue(question, value) : value}
