@@ -52,7 +52,8 @@ CREATE INDEX contributions_by_cell ON contributions
 CREATE INDEX contributions_by_likes ON contributions
   (like_count, created_at, id, lat, lng, type)
   WHERE status = 'published';
-CREATE INDEX ON contributions (author_id, created_at, id);
+CREATE INDEX contributions_by_author ON contributions
+  (author_id, created_at, id) INCLUDE (project_id, type, status);
 CREATE INDEX ON contributions (project_id, created_at, id) WHERE status = 'hidden';
 CREATE INDEX ON contributions (deleted_at) WHERE status = 'deleted';
 CREATE INDEX ON projects (id) WHERE status = 'draft';
