@@ -88,6 +88,7 @@ describe('a new project', () => {
     await screen.findByText('Waiting to send');
     await changeDevice(() => platform.links.emitUrl('nabura://unsent'));
 
+    await pressButton('More options');
     await pressButton('Edit');
     await enterText('Project name', 'Calm streets');
     await changeDevice(() => platform.network.setOnline(true));
