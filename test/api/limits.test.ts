@@ -85,6 +85,13 @@ describe('JSON bodies', () => {
     expectError(response, 'payload_too_large');
   });
 
+  test('a body with a million short values is refused before it is validated', async () => {
+    const { client } = await createOrganiser(server);
+    const zone = { type: 'Polygon', coordinates: [Array(1_000_000).fill(1)] };
+
+    expectError(await client.post('/projects', { zone }), 'payload_too_large');
+  });
+
   test('malformed JSON is invalid input', async () => {
     const response = await createClient(server).post('/auth/code').type('json').send('{"email":');
 

@@ -33,7 +33,16 @@ const EDGE_BOUNDING_BOXES = [
 /** Has the sort keys of every list, so that it passes validation and reaches the query. */
 const cursorArbitrary = fc
   .tuple(fc.constantFrom(...EDGE_TIMES), fc.constantFrom(...EDGE_NUMBERS))
-  .map(([time, number]) => ({ id: NIL_UUID, time, distanceM: number, likeCount: number }))
+  .map(([time, number]) => ({
+    id: NIL_UUID,
+    time,
+    expiresAt: time,
+    distanceM: number,
+    likeCount: number,
+    answer: 'no',
+    code: '00000000',
+    displayName: '%_',
+  }))
   .map(sortKey => Buffer.from(JSON.stringify(sortKey)).toString('base64url'));
 
 const valueArbitrary = fc.oneof(

@@ -112,11 +112,15 @@ describe('POST /media', () => {
     expectError(await uploadFile(Buffer.alloc(PHOTO_MAX_BYTE_COUNT + 1)), 'payload_too_large');
   });
 
-  test('refuses more than 110 megapixels by the header alone', async () => {
-    const file = await buildImage().jpeg().toBuffer();
-    const frameHeaderOffset = file.indexOf('ffc0', 'hex');
-    file.writeUInt16BE(10_001, frameHeaderOffset + 5);
-    file.writeUInt16BE(11_000, frameHeaderOffset + 7);
+  test.each([
+    { width: 11_000, height: 10_001, progressive: false },
+    { width: 5000, height: 5001, progressive: true },
+    { width: 30_001, height: 1, progressive: false },
+  ])('refuses %j by the header alone', async ({ width, height, progressive }) => {
+    const file = await buildImage().jpeg({ progressive }).toBuffer();
+    const frameHeaderOffset = file.indexOf(progressive ? 'ffc2' : 'ffc0', 'hex');
+    file.writeUInt16BE(height, frameHeaderOffset + 5);
+    file.writeUInt16BE(width, frameHeaderOffset + 7);
 
     expectError(await uploadFile(file), 'payload_too_large');
   });

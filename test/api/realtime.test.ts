@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { CLOSE_CODES } from '../../server/src/realtime/connection';
 import { createProject, createProjectWithMember } from '../factories/projects';
 import { setUpApiServer } from './support/servers';
 import { openSocket, subscribeToProjects } from './support/sockets';
 
-const POLICY_VIOLATION = 1008;
+const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 
 const server = setUpApiServer();
 
@@ -78,7 +79,7 @@ test('a deletion request closes the sockets of that user', async () => {
 
   await member.client.post('/me/deletion-request');
 
-  expect(await socket.waitForClose()).toBe(POLICY_VIOLATION);
+  expect(await socket.waitForClose()).toBe(CLOSE_CODES.policyViolation);
 });
 
 test.each([
@@ -89,7 +90,7 @@ test.each([
 
   socket.sendMessage(message);
 
-  expect(await socket.waitForClose()).toBe(POLICY_VIOLATION);
+  expect(await socket.waitForClose()).toBe(CLOSE_CODES.policyViolation);
 });
 
 test('closes the socket after an oversized message', async () => {
@@ -97,5 +98,5 @@ test('closes the socket after an oversized message', async () => {
 
   socket.sendText('x'.repeat(100_000));
 
-  expect(await socket.waitForClose()).toBe(1009);
+  expect(await socket.waitForClose()).toBe(MESSAGE_TOO_BIG_CLOSE_CODE);
 });

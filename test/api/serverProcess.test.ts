@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 
 import { systemClock } from '../../server/src/clock';
+import { CLOSE_CODES } from '../../server/src/realtime/connection';
 import { createClient, readBody } from '../factories/clients';
 import { createResident } from '../factories/users';
 import { startDatabaseProxy } from './support/databaseProxy';
@@ -12,8 +13,6 @@ import { setUpApiServer } from './support/servers';
 import { startSmtpServer } from './support/smtpServer';
 import { subscribeToProjects } from './support/sockets';
 import { waitUntil } from './support/waitUntil';
-
-const SERVICE_RESTART = 1012;
 
 /** Runs inside the test process, on the database of `serverProcess`. */
 const localServer = setUpApiServer({ clock: systemClock });
@@ -72,7 +71,7 @@ test('SIGTERM closes the sockets, finishes a running request and exits', async (
   await once(request, 'continue');
 
   const exitCode = serverProcess.stop('SIGTERM');
-  expect(await socket.waitForClose()).toBe(SERVICE_RESTART);
+  expect(await socket.waitForClose()).toBe(CLOSE_CODES.serviceRestart);
   const [response] = await once(request.end('{"theme":"dark"}'), 'response');
 
   expect(response.resume().statusCode).toBe(200);

@@ -47,6 +47,8 @@ export async function startFakeServer({
   const sockets = createFakeSockets(hub);
 
   const httpServer = createApp(dependencies).listen(0, config.host);
+  // A long render blocks the event loop past the idle timeout, which would reset a reused socket.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer, 'listening');
 
   return {

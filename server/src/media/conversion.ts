@@ -1,10 +1,9 @@
-import { PHOTO_MAX_PIXEL_COUNT } from '@nabura/domain/media';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-import { ApiError } from '../errors';
 import type { PhotoFiles } from './storage';
+import { assertSupportedImage, rejectUnsupportedImage } from './validation';
 
-const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const FULL_EDGE_PX = 2048;
 const FULL_QUALITY = 80;
 const THUMBNAIL_EDGE_PX = 720;
@@ -17,9 +16,8 @@ export const THUMBNAIL_MAX_BYTE_COUNT = 45_000;
 // Each file is read once, so the operation cache would only hold memory and file descriptors.
 sharp.cache(false);
 
-function rejectUnsupportedImage(): never {
-  throw new ApiError('unsupported_media_type', 'file must be a complete JPEG, PNG or WebP image');
-}
+/** A conversion holds about 50 MB, so the others wait with their upload on disk. */
+const limitConcurrency = pLimit(2);
 
 function resizeImage(input: string | Buffer, edgePx: number) {
   // Some cameras write JPEG files that decode correctly but with a warning.
@@ -41,24 +39,17 @@ async function createThumbnail(photo: Buffer): Promise<Buffer> {
   return thumbnail;
 }
 
-/** Converts the image at `filePath` to upright sRGB JPEG files without metadata. */
-export async function convertPhoto(filePath: string): Promise<PhotoFiles> {
-  const { format, width, height } = await sharp(filePath, { limitInputPixels: false })
-    .metadata()
-    .catch(rejectUnsupportedImage);
-  if (!SUPPORTED_FORMATS.includes(format)) {
-    rejectUnsupportedImage();
-  }
-  if (width * height > PHOTO_MAX_PIXEL_COUNT) {
-    throw new ApiError(
-      'payload_too_large',
-      `file must have at most ${PHOTO_MAX_PIXEL_COUNT} pixels, received ${width} × ${height}`,
-    );
-  }
-
+async function encodePhotoFiles(filePath: string): Promise<PhotoFiles> {
+  // Optimized coding saves 1% of the bytes but keeps the whole image in memory.
   const full = await resizeImage(filePath, FULL_EDGE_PX)
-    .jpeg({ quality: FULL_QUALITY })
+    .jpeg({ quality: FULL_QUALITY, optimizeCoding: false })
     .toBuffer()
     .catch(rejectUnsupportedImage);
   return { full, thumbnail: await createThumbnail(full) };
+}
+
+/** Converts the image at `filePath` to upright sRGB JPEG files without metadata. */
+export async function convertPhoto(filePath: string): Promise<PhotoFiles> {
+  await assertSupportedImage(filePath);
+  return limitConcurrency(encodePhotoFiles, filePath);
 }

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS } from '@nabura/domain/time';
-
-import { getTimestamp } from '../../../server/src/clock';
+import {
+  buildChallengeInput,
+  createEvent,
+  joinChallenge,
+  sendRsvp,
+} from '../../factories/activities';
 import { readBody } from '../../factories/clients';
 import {
   createComment,
@@ -71,28 +74,13 @@ async function createDiscussion({ project, organiser, author, neighbour }) {
 }
 
 async function createActivities(server, { project, organiser, author, neighbour }) {
-  const fields = {
-    projectId: project.id,
-    startsAt: getTimestamp(server.clock, DAY_MS),
-    endsAt: getTimestamp(server.clock, 3 * DAY_MS),
-  };
-  const event = await postResource(organiser, '/events', {
-    ...fields,
-    ...PROJECT_CENTER,
-    title: buildUniqueText(),
-    description: 'Bring a cup.',
-    placeName: 'The square',
-  });
-  const challenge = await postResource(organiser, '/challenges', {
-    ...fields,
-    title: buildUniqueText(),
-    metric: 'places',
-    target: 5,
-  });
+  const event = await createEvent(server, { project, organiser }, { title: buildUniqueText() });
+  const challengeInput = buildChallengeInput(server, project, { title: buildUniqueText() });
+  const challenge = await postResource(organiser, '/challenges', challengeInput);
 
-  for (const { client } of [author, neighbour]) {
-    await readBody(client.put(`/events/${event.id}/rsvp`, { answer: 'going' }));
-    await readBody(client.put(`/challenges/${challenge.id}/participation`));
+  for (const account of [author, neighbour]) {
+    await sendRsvp(account, event);
+    await joinChallenge(account, challenge);
   }
   return { event, challenge };
 }

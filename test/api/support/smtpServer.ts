@@ -16,9 +16,13 @@ export async function startSmtpServer() {
       callback(state.isFailing ? refusal : undefined);
     },
     async onData(stream, _session, callback) {
-      state.messages.push(await text(stream));
-      state.onMessage();
-      callback();
+      try {
+        state.messages.push(await text(stream));
+        state.onMessage();
+        callback();
+      } catch (error) {
+        callback(error);
+      }
     },
   });
   // A server process that a test kills can leave a mail half sent.
