@@ -59,4 +59,8 @@ CREATE VIEW challenge_participants AS
   SELECT challenge_id, user_id
   FROM challenge_participations
     JOIN challenges ON challenges.id = challenge_id
-    JOIN memberships USING (project_id, user_id);
+  -- A subquery looks up each participant, where a join can read all members of the project.
+  WHERE (
+    SELECT true FROM memberships
+    WHERE project_id = challenges.project_id AND user_id = challenge_participations.user_id
+  );
