@@ -4,6 +4,10 @@ test('measures one degree of latitude on the mean Earth radius', () => {
   expect(measureDistanceM({ lat: 52, lng: 5 }, { lat: 53, lng: 5 })).toBeCloseTo(111_195.08, 1);
 });
 
+test('reads a subnormal coordinate as 0', () => {
+  expect(positionQuerySchema.parse({ lat: '5e-324', lng: '-1e-200' })).toEqual({ lat: 0, lng: 0 });
+});
+
 test('rejects an empty coordinate parameter', () => {
   expect(positionQuerySchema.safeParse({ lat: '', lng: '5.1' }).success).toBe(false);
 });

@@ -6,8 +6,13 @@ import { describeRule } from './validation';
 /** The radius of "nearby" for the feed, projects, events and people. */
 export const NEARBY_RADIUS_M = 5000;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL raises an underflow error when it squares a number such as 1e-200. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < 1e-12 ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 
 export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export type Position = z.infer<typeof positionSchema>;
