@@ -7,6 +7,7 @@ import type { TimeCursor } from '../pagination';
 import { AFTER_NEWEST } from './cursorBounds';
 import { matchOptionalValue } from './optionalFilter';
 import { PERSON_COLUMNS } from './people';
+import { matchSearchText } from './textSearch';
 
 interface Membership {
   projectId: string;
@@ -31,8 +32,7 @@ export function createMembershipRepository(database: Database) {
          FROM memberships JOIN people ON people.id = memberships.user_id
          WHERE project_id = $1 AND (joined_at, user_id) < ($2, $3)
            AND ${matchOptionalValue('role', '$4', role)}
-           AND ($5::text IS NULL
-             OR normalize_search_text(display_name) LIKE build_search_pattern($5))
+           AND ${matchSearchText('display_name', '$5', q)}
          ORDER BY joined_at DESC, user_id DESC
          LIMIT ${PAGE_QUERY_LIMIT}`,
         [projectId, time, id, role, q],

@@ -7,6 +7,7 @@ import { PAGE_QUERY_LIMIT } from '../pagination';
 import type { TimeCursor } from '../pagination';
 import { CONTRIBUTION_COUNT_COLUMNS } from './contributionCounts';
 import { selectProjectAccess } from './projectAccess';
+import { matchSearchText } from './textSearch';
 
 export type PublicProject = Pick<Project, 'id' | 'title' | 'description' | 'status'>;
 
@@ -95,7 +96,7 @@ export function createProjectRepository(database: Database) {
              )::integer
            ) AS distances (distance_m)
          WHERE status <> 'draft'
-           AND ($4::text IS NULL OR normalize_search_text(title) LIKE build_search_pattern($4))
+           AND ${matchSearchText('title', '$4', searchText)}
            AND ${position && !searchText ? IS_NEARBY_PROJECT : 'true'}
            AND NOT ($8 AND id IN (SELECT project_id FROM memberships WHERE user_id = $1))
            AND ($5::integer IS NULL OR (-distance_m, created_at, id) < (-$5, $6, $7))
