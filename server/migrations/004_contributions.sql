@@ -201,7 +201,7 @@ BEGIN
   -- deadlock, so it waits for exclusive use of the project's.
   IF TG_OP = 'INSERT' THEN
     PERFORM pg_advisory_xact_lock_shared(uuid_hash(NEW.project_id));
-  ELSE
+  ELSIF 'published' IN (OLD.status, NEW.status) THEN
     PERFORM pg_advisory_xact_lock(uuid_hash(OLD.project_id));
   END IF;
 

@@ -124,5 +124,23 @@ export function createContributionRepository(database: Database) {
     async lock(id: string): Promise<void> {
       await database.execute('SELECT FROM contributions WHERE id = $1 FOR NO KEY UPDATE', [id]);
     },
+
+    /**
+     * Call this first in a transaction that changes all of a user's content. It cannot deadlock then:
+     * such transactions run in turn, and lock comments, contributions and counts in the usual order.
+     */
+    async lockUserContent(userId: string): Promise<void> {
+      await database.execute(`SELECT pg_advisory_xact_lock(hashtext('user content'), 0)`);
+      await database.execute(
+        `SELECT FROM contributions
+         WHERE id = ANY (
+           ARRAY(SELECT contribution_id FROM comments WHERE author_id = $1 FOR NO KEY UPDATE)
+           || ARRAY(SELECT contribution_id FROM likes WHERE user_id = $1)
+           || ARRAY(SELECT id FROM contributions WHERE author_id = $1)
+         )
+         FOR NO KEY UPDATE`,
+        [userId],
+      );
+    },
   };
 }

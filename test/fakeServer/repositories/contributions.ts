@@ -46,5 +46,6 @@ export function createContributionRepository(tables) {
     },
 
     lock: async () => {},
+    lockUserContent: async () => {},
   };
 }
