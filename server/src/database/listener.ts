@@ -23,7 +23,7 @@ export async function startListener(
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     client = new Client(getConnectionOptions(config));
     client.on('notification', ({ channel, payload = '' }) => handlersByChannel[channel]?.(payload));
     client.on('error', error => logger.warn({ error }, 'LISTEN connection lost'));
@@ -44,11 +44,14 @@ export async function startListener(
 
   function scheduleReconnect(): void {
     if (!isStopped) {
-      reconnectTimer = setTimeout(() => connect().catch(scheduleReconnect), RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(
+        () => openConnection().catch(scheduleReconnect),
+        RECONNECT_DELAY_MS,
+      );
     }
   }
 
-  await connect();
+  await openConnection();
 
   return async () => {
     isStopped = true;
