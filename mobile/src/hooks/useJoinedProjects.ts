@@ -12,3 +12,8 @@ export function useJoinedProjects(): Project[] | undefined {
   });
   return projects;
 }
+
+/** Returns the project `projectId` if the user has joined it. */
+export function useJoinedProject(projectId: string | undefined): Project | undefined {
+  return useJoinedProjects()?.find(project => project.id === projectId);
+}

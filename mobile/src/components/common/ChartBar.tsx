@@ -33,6 +33,11 @@ export function ChartBar({ label, count, totalCount, tone }: ChartBarProps) {
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  label: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

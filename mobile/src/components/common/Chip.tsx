@@ -35,6 +35,7 @@ export function Chip({ label, isSelected, onPress, icon, isFloating = false }: C
 
 const useStyles = createStyleHook(({ colors, shadow }) => ({
   touchTarget: {
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,

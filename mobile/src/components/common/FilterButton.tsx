@@ -25,7 +25,7 @@ export function FilterButton<Value>({
       onPress={() => showOptions(optionList)}
       style={styles.button}
     >
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} style={styles.label}>
         {isActive ? valueLabel : title}
       </AppText>
       <Icon name={icon} size={16} color={color} />
@@ -35,9 +35,11 @@ export function FilterButton<Value>({
 
 const styles = StyleSheet.create({
   button: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
+  label: { flexShrink: 1 },
 });

@@ -18,7 +18,7 @@ const ICON_COLORS = {
   media: 'onMedia',
 } satisfies Record<string, ColorName>;
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: IconName;
   /** Read by screen readers. It should mention `badgeCount`. */
   label: string;

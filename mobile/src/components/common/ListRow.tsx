@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../styles/palettes';
 import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -19,10 +20,13 @@ export interface ListRowProps {
 }
 
 export function ListRow({ title, titleColor, subtitle, leading, trailing, onPress }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
+
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>
@@ -37,10 +41,10 @@ export function ListRow({ title, titleColor, subtitle, leading, trailing, onPres
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -57,5 +61,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.xs },
   text: { flex: 1 },
+  // Moves a wide `trailing` element to the next line.
+  wideText: { minWidth: '55%' },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { TextLink } from './TextLink';
@@ -12,13 +13,15 @@ interface SectionProps extends PropsWithChildren {
 }
 
 export function Section({ title, action, children }: SectionProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.section}>
-      <View style={styles.heading}>
+      <View style={isLargeText ? styles.wrappingHeading : styles.heading}>
         <AppText role="heading" variant="subheading" style={styles.title}>
           {title}
         </AppText>
-        {action && <TextLink {...action} style={styles.action} />}
+        {action && <TextLink {...action} style={!isLargeText && styles.action} />}
       </View>
       {children}
     </View>
@@ -28,6 +31,12 @@ export function Section({ title, action, children }: SectionProps) {
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  wrappingHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { alignItems: 'flex-end', marginVertical: -spacing.md },
 });

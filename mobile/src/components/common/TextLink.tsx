@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
   label: { fontWeight: '700' },

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDistanceLabel } from '../../hooks/contributions/useDistanceLabel';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePersonName } from '../../hooks/usePersonName';
 import { joinFacts } from '../../i18n/formatters';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDistanceLabel } from '../../hooks/contributions/useDistanceLabel';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOutboxItem } from '../../hooks/useOutbox';
 import { usePersonName } from '../../hooks/usePersonName';

@@ -20,10 +20,9 @@ import { CommentRow } from '../comments/CommentRow';
 import { CommentThreadStatus } from '../comments/CommentThreadStatus';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
-import { IconButton } from '../common/IconButton';
+import { MenuButton } from '../common/MenuButton';
 import { FloatingHeader } from '../layout/FloatingHeader';
 import { ItemList } from '../layout/ItemList';
-import { useSheets } from '../sheets/SheetProvider';
 import { fetchNextPageIfIdle } from '../states/NextPageStatus';
 import { ContributionBody } from './ContributionBody';
 import { ContributionHero, HERO_HEIGHT } from './ContributionHero';
@@ -35,8 +34,7 @@ interface ContributionDetailProps {
 
 export function ContributionDetail({ contribution, refetchContribution }: ContributionDetailProps) {
   const { id, projectAccess } = contribution;
-  const { t } = useTranslation(['contributions', 'common', 'errors']);
-  const { showMenu } = useSheets();
+  const { t } = useTranslation(['contributions', 'errors']);
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const { isPastHero, handleScroll } = useHeroScroll(HERO_HEIGHT);
@@ -106,12 +104,7 @@ export function ContributionDetail({ contribution, refetchContribution }: Contri
         <CommentComposer contributionId={id} onCommentQueued={scrollToLastComment} />
       )}
       <FloatingHeader isOpaque={isPastHero} title={contribution.title}>
-        <IconButton
-          variant="floating"
-          icon="ellipsis-horizontal"
-          label={t('common:actions.more')}
-          onPress={() => showMenu({ actions })}
-        />
+        <MenuButton variant="floating" actions={actions} />
       </FloatingHeader>
     </KeyboardAvoidingView>
   );

@@ -96,7 +96,7 @@ export function DateTimeField({ value, onChange, ...fieldProps }: DateTimeFieldP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  date: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  date: { flexGrow: 1, flexShrink: 1 },
   picker: { alignItems: 'center' },
 });

@@ -40,6 +40,6 @@ export function Field({ label, annotation, hint, error, children }: PropsWithChi
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  heading: { flexDirection: 'row', gap: spacing.sm },
-  label: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyleHook } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -23,9 +24,14 @@ export function SegmentedControl<Value>({
   isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.control, isLargeText && styles.wrapping]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
 
@@ -55,6 +61,7 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
     borderRadius: radii.pill,
     backgroundColor: tones.neutral.background,
   },
+  wrapping: { flexWrap: 'wrap', borderRadius: radii.sheet },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

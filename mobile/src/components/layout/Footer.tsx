@@ -3,17 +3,19 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyleHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 
-/** The fixed bar at the bottom of a screen. Its buttons share the width equally. */
+/** The fixed bar at the bottom of a screen. Its buttons share the width, or wrap with large text. */
 export function Footer({ children }: PropsWithChildren) {
   const styles = useStyles();
+  const cellStyle = useIsLargeText() ? styles.contentSizedCell : styles.equalCell;
   const paddingBottom = Math.max(useBottomInset(), spacing.sm) + spacing.xs;
 
   return (
     <View style={[styles.footer, { paddingBottom }]}>
-      {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, child => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
@@ -21,6 +23,7 @@ export function Footer({ children }: PropsWithChildren) {
 const useStyles = createStyleHook(({ colors }) => ({
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
@@ -28,5 +31,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  cell: { flex: 1 },
+  equalCell: { flex: 1 },
+  contentSizedCell: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -9,6 +9,9 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { OfflineBanner } from '../states/OfflineBanner';
 
+/** The header never scrolls away, so its title leaves the height to the content. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
   /** Shows a cross instead of the back arrow, for a screen that slides up. */
@@ -39,7 +42,13 @@ export function ScreenHeader({
         />
         <View style={styles.title}>
           {!!title && (
-            <AppText role="heading" variant="subheading" align="center" numberOfLines={2}>
+            <AppText
+              role="heading"
+              variant="subheading"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {title}
             </AppText>
           )}

@@ -9,11 +9,10 @@ import { getOutboxKind } from '../../store/outbox/kindRegistry';
 import type { OutboxCategory } from '../../store/outbox/outboxKind';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
+import { MenuButton } from '../common/MenuButton';
 import { SurfaceCard } from '../common/SurfaceCard';
 import type { PinAppearance } from '../map/MapPin';
-import { useSheets } from '../sheets/SheetProvider';
 import { DeliveryError } from '../states/DeliveryError';
 import { DeliveryStatus } from '../states/DeliveryStatus';
 
@@ -31,9 +30,8 @@ const CATEGORY_APPEARANCES: Record<OutboxCategory, PinAppearance> = {
 };
 
 export function OutboxItemCard({ item }: { item: OutboxItem }) {
-  const { t } = useTranslation(['outbox', 'common']);
+  const { t } = useTranslation('outbox');
   const { formatAge } = useFormatters();
-  const { showMenu } = useSheets();
   const listItemActions = useOutboxItemActions();
   const { category } = getOutboxKind(item);
 
@@ -60,11 +58,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
             )}
           </AppText>
         </View>
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('common:actions.more')}
-          onPress={() => showMenu({ actions: listItemActions(item) })}
-        />
+        <MenuButton variant="surface" actions={listItemActions(item)} />
       </View>
       <DeliveryStatus item={item} />
       <DeliveryError item={item} />

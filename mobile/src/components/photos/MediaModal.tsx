@@ -48,11 +48,14 @@ const useStyles = createStyleHook(({ colors }) => ({
   header: {
     position: 'absolute',
     left: spacing.lg,
+    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    pointerEvents: 'box-none',
   },
   title: {
+    flexShrink: 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,

@@ -1,6 +1,5 @@
 import type { IconName } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
+import { IconRow } from '../common/IconRow';
 import type { LabelledAction } from '../common/TextLink';
 import { Sheet } from './Sheet';
 
@@ -27,18 +26,13 @@ export function MenuSheet({ title, actions, onClose }: Menu & { onClose: () => v
       {actions
         .filter(action => action !== false)
         .map(action => (
-          <ListRow
+          <IconRow
             key={action.label}
             title={action.label}
             titleColor={action.isDestructive ? 'danger' : 'text'}
             subtitle={action.description}
-            leading={
-              <IconTile
-                icon={action.icon}
-                tone={action.isDestructive ? 'danger' : 'brand'}
-                size={40}
-              />
-            }
+            icon={action.icon}
+            tone={action.isDestructive ? 'danger' : 'brand'}
             trailing={false}
             onPress={() => selectAction(action)}
           />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../styles/palettes';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -20,8 +21,10 @@ interface EmptyViewProps extends PropsWithChildren {
 
 /** A drawing, one sentence and the next action. Also used for errors and confirmations. */
 export function EmptyView({ title, message, icon, tone, action, children }: EmptyViewProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.view}>
+    <View style={[styles.view, isLargeText && styles.compact]}>
       <RoundDrawing icon={icon} tone={tone} />
       <AppText role="heading" variant="heading" align="center">
         {title}
@@ -44,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 2 * spacing.xl,
   },
+  compact: { paddingHorizontal: 0, paddingVertical: spacing.sm },
   action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -1,8 +1,8 @@
 import { measureDistanceM } from '@nabura/domain/geometry';
 import type { Position } from '@nabura/domain/geometry';
 
-import { useFormatters } from '../useFormatters';
-import { usePosition } from '../useLocation';
+import { useFormatters } from './useFormatters';
+import { usePosition } from './useLocation';
 
 /** The device's position is not more accurate than this. */
 const MIN_DISTANCE_M = 10;
