@@ -29,6 +29,6 @@ export function useEnsureMembership() {
     if (isConfirmed) {
       await joinProject(project.id).unwrap();
     }
-    return isConfirmed;
+    return isConfirmed === true;
   };
 }

@@ -13,7 +13,7 @@ export interface Confirmation {
 }
 
 interface ConfirmationSheetProps extends Confirmation {
-  onAnswer: (isConfirmed: boolean) => void;
+  onAnswer: (isConfirmed: boolean | null) => void;
 }
 
 export function ConfirmationSheet({
@@ -27,7 +27,7 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
 
   return (
-    <Sheet title={title} onDismiss={() => onAnswer(false)}>
+    <Sheet title={title} onDismiss={() => onAnswer(null)}>
       <AppText color="textMuted">{message}</AppText>
       <PillButton
         variant={isDestructive ? 'danger' : 'primary'}

@@ -26,7 +26,7 @@ export function OptionSheet<Value>({
 
   return (
     <Sheet title={title} onDismiss={onClose}>
-      <View role="radiogroup" aria-label={title} style={styles.options}>
+      <View role="radiogroup" collapsable={false} aria-label={title} style={styles.options}>
         {options.map(option => (
           <ChoiceRow
             key={String(option.value)}

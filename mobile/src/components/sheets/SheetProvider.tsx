@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, useMemo, useState } from 'react';
+import { createContext, Fragment, useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,8 +12,8 @@ import { OptionSheet } from './OptionSheet';
 import type { OptionList } from './OptionSheet';
 
 interface SheetControls {
-  /** Resolves with whether the user confirmed. */
-  askConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  /** Resolves with whether the user confirmed, or with null when they dismissed the sheet. */
+  askConfirmation: (confirmation: Confirmation) => Promise<boolean | null>;
   showMenu: (menu: Menu) => void;
   showOptions: <Value>(optionList: OptionList<Value>) => void;
 }
@@ -29,18 +29,25 @@ export function SheetProvider({ children }: PropsWithChildren) {
 
   const controls = useMemo<SheetControls>(() => {
     const closeSheet = () => setSheet(null);
+    let openedSheetCount = 0;
+
+    // Without a new key, a sheet that directly follows a dismissed one would reuse its closed view.
+    function openSheet(content: ReactElement) {
+      openedSheetCount += 1;
+      setSheet(<Fragment key={openedSheetCount}>{content}</Fragment>);
+    }
 
     return {
       askConfirmation: confirmation =>
         new Promise(resolve => {
-          function handleAnswer(isConfirmed: boolean) {
+          function handleAnswer(isConfirmed: boolean | null) {
             closeSheet();
             resolve(isConfirmed);
           }
-          setSheet(<ConfirmationSheet {...confirmation} onAnswer={handleAnswer} />);
+          openSheet(<ConfirmationSheet {...confirmation} onAnswer={handleAnswer} />);
         }),
-      showMenu: menu => setSheet(<MenuSheet {...menu} onClose={closeSheet} />),
-      showOptions: optionList => setSheet(<OptionSheet {...optionList} onClose={closeSheet} />),
+      showMenu: menu => openSheet(<MenuSheet {...menu} onClose={closeSheet} />),
+      showOptions: optionList => openSheet(<OptionSheet {...optionList} onClose={closeSheet} />),
     };
   }, []);
 
