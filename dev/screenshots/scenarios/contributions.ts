@@ -92,6 +92,23 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'Pin in a privacy zone',
+    // The surveyor has no seeded trace that a zone would trim.
+    login: 'surveyor',
+    run: async ({ t, capture, openLink, scrollToText, tapControl, waitUntilIdle }) => {
+      await openLink('nabura://privacy-zones');
+      await tapControl(t('traces:zones.add'));
+      await tapControl(t('actions.save'));
+      await tapControl(t('actions.back'));
+
+      await tapControl(t('tabs.Map'));
+      await waitUntilIdle();
+      await tapControl(t('contributions:form.createTitle'));
+      await scrollToText(t('contributions:form.privacyZoneTitle'));
+      await capture('Create, pin in a privacy zone');
+    },
+  },
+  {
     name: 'Lists',
     login: 'resident',
     run: async ({ t, capture, openLink, tapControl }) => {

@@ -1,4 +1,16 @@
+import type { RealtimeEvent } from '@nabura/domain/realtime';
+
+import { PROJECTS } from '../../seed/projects';
+import { getSeedId } from '../../seed/seedIds';
 import type { Scenario } from '../scenario';
+
+const NEW_ITEM_EVENT: RealtimeEvent = {
+  type: 'feed.item',
+  projectId: PROJECTS.molenbuurt.id,
+  itemId: getSeedId('A new idea'),
+  itemType: 'idea',
+  authorId: getSeedId('Its author'),
+};
 
 export const scenarios: Scenario[] = [
   {
@@ -31,6 +43,34 @@ export const scenarios: Scenario[] = [
       await stubEmptyList('/me/projects');
     },
     run: ({ capture }) => capture('Feed, no project'),
+  },
+  {
+    name: 'Feed with a new item',
+    login: 'resident',
+    prepare: ({ page }) =>
+      page.routeWebSocket('**/ws', socket =>
+        socket.onMessage(() => socket.send(JSON.stringify(NEW_ITEM_EVENT))),
+      ),
+    run: async ({ t, capture, setDeviceState, waitForText }) => {
+      // Reconnects the socket, so that the event arrives while the Feed is mounted.
+      await setDeviceState({ isOnline: false });
+      await setDeviceState({ isOnline: true });
+      await waitForText(new RegExp(`^${t('feed:newItems')}$`));
+      await capture('Feed, new item');
+    },
+  },
+  {
+    name: 'Crash',
+    login: 'resident',
+    prepare: ({ stubResponse }) =>
+      stubResponse('/feed', { items: [{ id: 'malformed', type: 'idea' }], nextCursor: null }),
+    run: async ({ t, capture, errors, waitForText }) => {
+      await waitForText(t('crash.title'));
+      await capture('Crash');
+
+      // React logs the expected render error.
+      errors.length = 0;
+    },
   },
   {
     name: 'Search',

@@ -39,4 +39,23 @@ export const scenarios: Scenario[] = [
       await capture('First Feed');
     },
   },
+  {
+    name: 'Language',
+    login: null,
+    run: async ({ t, capture, tapControl }) => {
+      await tapControl(t('language'));
+      await capture('Welcome, language');
+    },
+  },
+  {
+    name: 'Legal documents',
+    login: 'resident',
+    run: async ({ capture, openLink }) => {
+      await openLink('nabura://legal/privacy');
+      await capture('Privacy statement');
+
+      await openLink('nabura://legal/rules');
+      await capture('Community rules');
+    },
+  },
 ];

@@ -1,3 +1,4 @@
+import { getSeedId } from '../../seed/seedIds';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -35,6 +36,23 @@ export const scenarios: Scenario[] = [
 
       await tapControl(t('actions.edit'));
       await capture('Edit contribution');
+    },
+  },
+  {
+    name: 'Commenting offline',
+    login: 'resident',
+    run: async ({ t, capture, fillField, openLink, scrollToText, setDeviceState, tapControl }) => {
+      await openLink(`nabura://contribution/${getSeedId('The humpback bridge')}`);
+      await fillField(t('contributions:comments.add'), 'My grandparents met on this bridge.');
+      await setDeviceState({ isOnline: false });
+      await tapControl(t('actions.send'));
+      await scrollToText(t('delivery.pending'));
+      await capture('Comment, waiting to send');
+
+      await openLink('nabura://unsent');
+      await tapControl(t('actions.more'));
+      await tapControl(t('actions.edit'));
+      await capture('Edit unsent comment');
     },
   },
 ];

@@ -24,7 +24,12 @@ export function ChipGroup<Value>({
   isFloating,
 }: ChipGroupProps<Value>) {
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, styles[layout]]}>
+    <View
+      role="radiogroup"
+      collapsable={false}
+      aria-label={label}
+      style={[styles.group, styles[layout]]}
+    >
       {options.map(option => (
         <Chip
           key={String(option.value)}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { sizes } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -27,10 +27,10 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   touchTarget: {
-    justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: spacing.md,
   },
   label: { fontWeight: '700' },
 });

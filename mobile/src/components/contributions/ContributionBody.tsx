@@ -45,10 +45,8 @@ export function ContributionBody({
   return (
     <View style={styles.body}>
       <ContributionNotices contribution={contribution} />
-      <View style={styles.row}>
-        <View style={styles.flexible}>
-          <TypeBadge type={type} theme={contribution.theme} />
-        </View>
+      <View style={styles.summary}>
+        <TypeBadge type={type} theme={contribution.theme} />
         {isPublished && (
           <View style={styles.counters}>
             <LikeButton
@@ -103,6 +101,13 @@ export function ContributionBody({
 const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+  },
   flexible: { flex: 1 },
   counters: { flexDirection: 'row', marginVertical: -10, marginRight: -6 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOutboxItem } from '../../hooks/useOutbox';
 import { usePersonName } from '../../hooks/usePersonName';
 import { joinFacts } from '../../i18n/formatters';
@@ -28,14 +29,15 @@ function Byline({ contribution }: ContributionCardProps) {
   const { formatAge } = useFormatters();
   const authorName = usePersonName(contribution.author);
   const distanceLabel = useDistanceLabel(contribution);
+  const widthStyle = useIsLargeText() ? styles.fullWidth : styles.flexible;
 
   return (
-    <>
+    <View style={[styles.byline, widthStyle]}>
       <Avatar person={contribution.author} size={26} />
-      <AppText variant="secondary" color="textMuted" style={styles.byline}>
+      <AppText variant="secondary" color="textMuted" style={styles.flexible}>
         {joinFacts(authorName, formatAge(contribution.createdAt), distanceLabel)}
       </AppText>
-    </>
+    </View>
   );
 }
 
@@ -44,7 +46,8 @@ export const ContributionCard = memo(({ contribution }: ContributionCardProps) =
   const navigation = useNavigation();
   const outboxItem = useOutboxItem(contributionKind, id);
   const [photoKey] = contribution.photoKeys;
-  const hasWidePhoto = type === 'idea' || type === 'place';
+  const isLargeText = useIsLargeText();
+  const hasWidePhoto = isLargeText || type === 'idea' || type === 'place';
 
   function openDetail() {
     navigation.navigate('ContributionDetail', { contributionId: id });
@@ -84,11 +87,20 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.sm },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     marginBottom: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  byline: { flex: 1, marginLeft: spacing.sm, marginVertical: spacing.xs },
+  byline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

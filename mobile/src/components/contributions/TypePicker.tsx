@@ -3,6 +3,7 @@ import type { ContributionType } from '@nabura/domain/contributions';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyleHook, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -18,6 +19,7 @@ interface TypePickerProps {
 export function TypePicker({ value, onChange }: TypePickerProps) {
   const { t } = useTranslation('contributions');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = useTheme().tones[value];
   const selectedStyle = {
     borderColor: foreground,
@@ -26,14 +28,14 @@ export function TypePicker({ value, onChange }: TypePickerProps) {
   };
 
   return (
-    <View role="radiogroup" aria-label={t('form.type')} style={styles.picker}>
+    <View role="radiogroup" collapsable={false} aria-label={t('form.type')} style={styles.picker}>
       {CONTRIBUTION_TYPES.map(type => (
         <Touchable
           key={type}
           role="radio"
           aria-checked={type === value}
           onPress={() => onChange(type)}
-          style={[styles.option, type === value && selectedStyle]}
+          style={[styles.option, isLargeText && styles.wideOption, type === value && selectedStyle]}
         >
           <Icon name={CONTRIBUTION_APPEARANCES[type].icon} size={24} tone={type} />
           <AppText variant="label">{t(`types.${type}`)}</AppText>
@@ -61,4 +63,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wideOption: { minWidth: '49%' },
 }));

@@ -42,7 +42,11 @@ export function DeliveryStatus({ item }: { item: OutboxItem }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  button: { minHeight: sizes.touchTarget, marginVertical: -spacing.md },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  button: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
+  },
   label: { flexShrink: 1 },
 });
