@@ -40,12 +40,12 @@ export const mapContentSchema = z.object({
 export type MapContent = z.infer<typeof mapContentSchema>;
 
 /** Returns the length of the longer side. */
-export function getSpanDegrees([west, south, east, north]: BoundingBox): number {
+export function measureSpanDegrees([west, south, east, north]: BoundingBox): number {
   return Math.max(east - west, north - south);
 }
 
 /** With more contributions than this in the bbox, `GET /map` returns clusters instead of pins. */
 export function getMaxPinCount(boundingBox: BoundingBox): number {
-  const isSmallest = getSpanDegrees(boundingBox) <= SMALLEST_BBOX_MAX_SPAN_DEGREES;
+  const isSmallest = measureSpanDegrees(boundingBox) <= SMALLEST_BBOX_MAX_SPAN_DEGREES;
   return isSmallest ? SMALLEST_BBOX_MAX_PIN_COUNT : MAP_MAX_PIN_COUNT;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { boundingBoxParameterSchema, latitudeSchema, longitudeSchema } from './geometry';
-import type { BoundingBox } from './geometry';
+import { measureSpanDegrees } from './map';
 import { traceModeSchema, tripPurposeSchema } from './traces';
 import { describeRule } from './validation';
 
@@ -10,11 +10,6 @@ export const PATTERN_MIN_PERSON_COUNT = 3;
 /** `GET /patterns` returns this many cells at most, the busiest first. */
 export const PATTERN_MAX_CELL_COUNT = 5000;
 export const PATTERN_MAX_SPAN_DEGREES = 2;
-
-/** Returns the longer side of the box. */
-export function measureSpanDegrees([west, south, east, north]: BoundingBox): number {
-  return Math.max(east - west, north - south);
-}
 
 export const patternQuerySchema = z.object({
   bbox: boundingBoxParameterSchema.refine(

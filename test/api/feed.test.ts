@@ -48,6 +48,15 @@ describeBothStores('GET /feed', server => {
     expect(await readAllIds(member, '/feed', { lat: 0, lng: 0 })).toEqual([idea.id]);
   });
 
+  test('accepts a longitude so close to 0 that its square underflows', async () => {
+    const { postContribution } = await createIsolatedProject(server);
+    const idea = await postContribution({ lat: 45, lng: 1e-200 });
+
+    const ids = await readAllIds(await createResident(server), '/feed', { lat: 45, lng: 0 });
+
+    expect(ids).toEqual([idea.id]);
+  });
+
   test('lists other projects within 5 km only', async () => {
     const { center, postContribution } = await createIsolatedProject(server);
     const ideaAt4993M = await postContribution({ lat: center.lat + 0.0449 });

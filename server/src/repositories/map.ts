@@ -1,5 +1,5 @@
 import type { BoundingBox } from '@nabura/domain/geometry';
-import { getMaxPinCount, getSpanDegrees, MAP_MAX_ZONE_COUNT } from '@nabura/domain/map';
+import { getMaxPinCount, measureSpanDegrees, MAP_MAX_ZONE_COUNT } from '@nabura/domain/map';
 import type { MapContent, MapQuery } from '@nabura/domain/map';
 
 import type { Database } from '../database/database';
@@ -60,7 +60,7 @@ const ZONES = `
 
 /** Returns a power of 2, so that each stored cell lies in exactly one cluster. */
 export function getClustersPerDegree(boundingBox: BoundingBox): number {
-  const spanDegrees = Math.max(getSpanDegrees(boundingBox), MIN_SPAN_DEGREES);
+  const spanDegrees = Math.max(measureSpanDegrees(boundingBox), MIN_SPAN_DEGREES);
   return 2 ** Math.floor(Math.log2(MAX_CLUSTERS_ACROSS / spanDegrees));
 }
 
@@ -82,7 +82,7 @@ export function createMapRepository(database: Database) {
            (SELECT coalesce(json_agg(clusters), '[]') FROM (${CLUSTERS}) AS clusters
             WHERE EXISTS (TABLE overflow)) AS clusters,
            (SELECT coalesce(json_agg(zones), '[]') FROM (${ZONES}) AS zones) AS zones`,
-        [userId, ...bbox, type, getClustersPerDegree(bbox), getSpanDegrees(bbox) / ZONE_DETAIL],
+        [userId, ...bbox, type, getClustersPerDegree(bbox), measureSpanDegrees(bbox) / ZONE_DETAIL],
       );
       return content as MapContent;
     },

@@ -1,6 +1,6 @@
 import { isInsideBoundingBox } from '@nabura/domain/geometry';
 import type { BoundingBox } from '@nabura/domain/geometry';
-import { measureSpanDegrees } from '@nabura/domain/patterns';
+import { measureSpanDegrees } from '@nabura/domain/map';
 import type { PatternCollection, PatternQuery } from '@nabura/domain/patterns';
 import type { TraceMode } from '@nabura/domain/traces';
 import { skipToken } from '@reduxjs/toolkit/query';
