@@ -1,12 +1,19 @@
 import { QUESTION_KINDS } from '@nabura/domain/questions';
 import { HOUR_MS } from '@nabura/domain/time';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getTimestamp } from '../../server/src/clock';
 import { buildQuestion, createResponse } from '../factories/questionnaires';
 import { createResident } from '../factories/users';
 import { changeDevice, launchApp, restartApp } from '../support/app';
-import { enterText, fireMapEvent, pressButton, pressControl } from '../support/interactions';
+import { installBackButton } from '../support/backButton';
+import {
+  enterText,
+  fireMapEvent,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
 import {
   launchOnQuestionnaire,
   setUpQuestionnaire,
@@ -102,6 +109,47 @@ test('discarding a draft deletes its photos', async () => {
 
   await screen.findByRole('button', { name: 'Start' });
   expect(platform.photoFiles.storedFiles.size).toBe(0);
+});
+
+test('the Me tab discards the draft and photos of a deleted questionnaire', async () => {
+  const { platform, organiser, path } = await launchOnQuestionnaire('member', {
+    questions: [buildQuestion('photo')],
+  });
+  await pressButton('Start');
+  await pressButton('Choose');
+  await screen.findByText('Draft saved');
+  await organiser.client.delete(path);
+  await restartApp(platform, { url: 'nabura://me' });
+  await screen.findByText('Its questionnaire is no longer available.');
+
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(platform.photoFiles.storedFiles.size).toBe(0));
+});
+
+test('the Me tab leads back to a draft', async () => {
+  await launchOnQuestionnaire('member');
+  await pressButton('Start');
+  await pressControl('radio', 'Bomen');
+  await pressButton('Close');
+  await pressButton('Back');
+
+  await openTab('Me');
+  await pressButton(/How do you use the square/);
+
+  expect(await screen.findByText('Continue your draft')).toBeOnTheScreen();
+});
+
+test("Android's back button opens the previous question", async () => {
+  const pressBackButton = installBackButton();
+  await launchOnQuestionnaire('member');
+  await pressButton('Start');
+  await pressButton('Review');
+
+  await pressBackButton();
+
+  expect(screen.getByText('Question 1 of 1')).toBeOnTheScreen();
 });
 
 test('a non-member joins on the spot and then gets the first question', async () => {

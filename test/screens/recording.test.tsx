@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_RECORDED_POINT_COUNT } from '../../mobile/src/store/traces/recorder';
 import { movePosition } from '../factories/traces';
 import { changeDevice, restartApp } from '../support/app';
+import { installBackButton } from '../support/backButton';
 import { enterText, getMapSource, pressButton, pressControl } from '../support/interactions';
 import {
   answerTripQuestions,
@@ -61,6 +62,19 @@ describe('starting', () => {
     await pressButton('Start walk');
 
     expect(await screen.findByText('Recording your walk')).toBeOnTheScreen();
+  });
+
+  test('repeats an offer that was dismissed without an answer', async () => {
+    const pressBackButton = installBackButton();
+    const { launchAt } = await startResidentEnvironment();
+    await launchAt('traces');
+    await pressButton('Start walk');
+    await screen.findByText('Keep your home off the map');
+    await pressBackButton();
+
+    await pressButton('Start walk');
+
+    expect(await screen.findByText('Keep your home off the map')).toBeOnTheScreen();
   });
 
   test('waits for a fix', async () => {

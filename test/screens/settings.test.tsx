@@ -145,6 +145,17 @@ describe('preferences', () => {
 });
 
 describe('support', () => {
+  async function editMessageAndReconnect(platform, body) {
+    await changeDevice(() => platform.links.emitUrl('nabura://unsent'));
+    await pressButton(/^More options/);
+    await pressButton('Edit');
+    await enterText('Your message', body);
+    await pressButton('Send');
+    await screen.findByText(body);
+    await changeDevice(() => platform.network.setOnline(true));
+    await screen.findByText('Everything has been sent');
+  }
+
   test('mails a message that was written offline, with Reply-To set', async () => {
     const { server, platform, member } = await launchOnSettings();
     await changeDevice(() => platform.network.setOnline(false));
@@ -176,15 +187,22 @@ describe('support', () => {
     await changeDevice(() => platform.network.setOnline(false));
     await sendSupportMessage('Where is the mop?');
 
-    await changeDevice(() => platform.links.emitUrl('nabura://unsent'));
-    await pressButton(/^More options/);
-    await pressButton('Edit');
-    await enterText('Your message', 'Where is the map?');
-    await pressButton('Send');
-    await screen.findByText('Where is the map?');
-    await changeDevice(() => platform.network.setOnline(true));
+    await editMessageAndReconnect(platform, 'Where is the map?');
 
-    await screen.findByText('Everything has been sent');
     expect(server.tables.supportMessages).toMatchObject([{ body: 'Where is the map?' }]);
+  });
+
+  test('delivers the edit of a message whose response was lost', async () => {
+    const { server, platform } = await launchOnSettings();
+    platform.network.interceptRequests(({ path }) =>
+      path === '/support-messages' ? 'dropResponse' : undefined,
+    );
+    await sendSupportMessage('Where is the mop?');
+    await changeDevice(() => platform.network.setOnline(false));
+    platform.network.interceptRequests();
+
+    await editMessageAndReconnect(platform, 'Where is the map?');
+
+    expect(server.tables.supportMessages.at(-1).body).toBe('Where is the map?');
   });
 });

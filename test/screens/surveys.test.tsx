@@ -3,13 +3,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { PROJECT_CENTER } from '../factories/projects';
 import { createResponse } from '../factories/questionnaires';
 import { changeDevice, launchApp, restartApp } from '../support/app';
-import { fireMapEvent, getMapSource, pressButton, pressControl } from '../support/interactions';
+import {
+  fireMapEvent,
+  getMapSource,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
 import {
   answerSurvey,
   launchOnQuestionnaire,
   setUpQuestionnaire,
   waitForResponses,
 } from '../support/questionnaireSteps';
+import { storePrivacyZone } from '../support/traceSteps';
 
 const NEXT_BUILDING = { lat: 52.091, lng: 5.121 };
 
@@ -31,25 +38,94 @@ function countPins(sourceId) {
   return getMapSource(sourceId).data.features.length;
 }
 
-test('a survey that was never opened is available offline in its project', async () => {
-  const { platform, project, surveyor, questionnaire } = await setUpQuestionnaire({
-    isSurvey: true,
-  });
+/** Opens nothing while online, and restarts offline once `endpointNames` are stored. */
+async function launchAndRestartOffline({ platform, surveyor }, endpointNames) {
   await launchApp(platform, { account: surveyor });
   await waitFor(async () => {
     const storedKeys = String(await platform.keyValueStore.getAllKeys());
-    expect(storedKeys).toContain('listJoinedQuestionnaires');
-    expect(storedKeys).toContain('listJoinedProjects');
+    endpointNames.forEach(name => expect(storedKeys).toContain(name));
   });
 
   await changeDevice(() => platform.network.setOnline(false));
-  await restartApp(platform, { url: `nabura://project/${project.id}` });
-  await pressButton(new RegExp(questionnaire.title));
+  await restartApp(platform);
+}
+
+test('a survey that was never opened is available offline in its project', async () => {
+  const fixture = await setUpQuestionnaire({ isSurvey: true });
+  await launchAndRestartOffline(fixture, ['listJoinedQuestionnaires', 'listJoinedProjects']);
+
+  await openTab('Projects');
+  await pressButton(new RegExp(fixture.project.title));
+  await pressButton(/Building survey/);
   await screen.findByText('Ready for the field');
   await startResponse();
   await finishResponse('Bomen');
 
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('a survey that was never opened shows its earlier responses offline', async () => {
+  const fixture = await setUpQuestionnaire({ isSurvey: true });
+  await createResponse(fixture.surveyor, fixture.questionnaire, ['Bomen']);
+  await launchAndRestartOffline(fixture, ['listOwnResponses']);
+
+  await openTab('Me');
+  await pressButton(/Building survey/);
+
+  expect(await screen.findByText('Bomen')).toBeOnTheScreen();
+});
+
+test('a first fix that arrives after the first answer becomes the position', async () => {
+  const { server, platform } = await launchAsSurveyor();
+  platform.location.position = null;
+  await pressButton('New response');
+  await answerSurvey('Bomen');
+
+  await changeDevice(() => platform.location.emitSample(NEXT_BUILDING));
+  await pressButton('Submit');
+
+  expect(await waitForResponses(server, 1)).toMatchObject([NEXT_BUILDING]);
+});
+
+test('a position inside a privacy zone shows a warning', async () => {
+  const { platform, surveyor, url } = await setUpQuestionnaire({ isSurvey: true });
+  await storePrivacyZone(platform, surveyor);
+  await launchApp(platform, { account: surveyor, url });
+
+  await startResponse();
+
+  expect(screen.getByText(/^This pin is in one of your privacy zones/)).toBeOnTheScreen();
+});
+
+test('Unsent names a survey response by its first answer', async () => {
+  const { platform } = await launchAsSurveyor();
+  await changeDevice(() => platform.network.setOnline(false));
+  await startResponse();
+  await finishResponse('Bomen');
+
+  await changeDevice(() => platform.links.emitUrl('nabura://unsent'));
+
+  expect(await screen.findByText(/^Bomen\s·\sBuilding survey$/)).toBeOnTheScreen();
+});
+
+test('the map switches the location watch to high accuracy', async () => {
+  const { platform } = await launchAsSurveyor();
+
+  await pressControl('radio', 'Map');
+
+  expect(platform.location.activeWatch.accuracy).toBe('high');
+});
+
+test('a sent response stays on the map when the pins cannot be refetched', async () => {
+  const { platform } = await launchAsSurveyor();
+  await startResponse();
+  platform.network.interceptRequests(({ method }) => (method === 'GET' ? 503 : undefined));
+  await finishResponse('Bomen');
+  await screen.findByText(/^Sent · /);
+
+  await pressControl('radio', 'Map');
+
+  expect(countPins('responses-brand')).toBe(1);
 });
 
 test('a rough position shows its accuracy with a warning', async () => {

@@ -43,7 +43,15 @@ export const scenarios: Scenario[] = [
   {
     name: 'Edit a questionnaire',
     login: 'organiser',
-    run: async ({ t, capture, openLink, tapControl }) => {
+    run: async ({
+      t,
+      capture,
+      openLink,
+      scrollToText,
+      setDeviceState,
+      tapControl,
+      waitForText,
+    }) => {
       await openLink(`nabura://questionnaire/${market.id}`);
       await tapControl(t('actions.more'));
       await capture('Menu');
@@ -53,6 +61,16 @@ export const scenarios: Scenario[] = [
       await tapControl(t('actions.more'));
       await tapControl(t('actions.edit'));
       await capture('Locked');
+
+      await tapControl(t('actions.close'));
+      await setDeviceState({ isOnline: false });
+      await tapControl(t('actions.more'));
+      await tapControl(t('questionnaires:builder.copy'));
+      await tapControl(t('actions.save'));
+      await waitForText(t('delivery.queued'));
+      await openLink(`nabura://project/${square.projectId}`);
+      await scrollToText(t('delivery.pending'));
+      await capture('Unsent copy in the project');
     },
   },
 ];

@@ -63,7 +63,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'Answering offline',
     login: 'resident',
-    run: async ({ t, capture, openLink, setDeviceState, tapControl }) => {
+    run: async ({ t, capture, failRequests, openLink, setDeviceState, tapControl }) => {
       await openLink(`nabura://questionnaire/${square.id}`);
       await tapControl(t('questionnaires:intro.start'));
       await setDeviceState({ isOnline: false });
@@ -76,8 +76,36 @@ export const scenarios: Scenario[] = [
       await tapControl(t('questionnaires:form.review'));
       await tapControl(t('questionnaires:form.submit'));
       await capture('Thank you, offline');
+      await failRequests('/questionnaires/*/responses', 'questionnaire_closed');
+      await setDeviceState({ isOnline: true });
+      await capture('Thank you, refused');
+
+      await setDeviceState({ isOnline: false });
+      await tapControl(t('delivery.failed'));
       await tapControl(t('actions.done'));
       await capture('Answered, waiting to send');
+
+      await failRequests('/questionnaires/*/responses', 'invalid_input');
+      await setDeviceState({ isOnline: true });
+      await tapControl(t('questionnaires:intro.continue'));
+      await capture('Returned draft');
+    },
+  },
+  {
+    name: 'Drafts on the Me tab',
+    login: 'resident',
+    run: async ({ t, capture, failRequests, launchApp, openLink, stubEmptyList, tapControl }) => {
+      await openLink(`nabura://questionnaire/${square.id}`);
+      await tapControl(t('questionnaires:intro.start'));
+      await tapControl('Every day');
+      await openLink('nabura://me');
+      await capture('Me, with a draft');
+
+      await stubEmptyList('/me/questionnaires');
+      await failRequests('/questionnaires/*', 'not_found');
+      await launchApp();
+      await tapControl(t('tabs.Profile'));
+      await capture('Me, draft of a deleted questionnaire');
     },
   },
   {

@@ -49,6 +49,27 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'Survey first opened offline',
+    login: 'surveyor',
+    run: async ({ t, capture, launchApp, scrollToText, setDeviceState, tapControl }) => {
+      await tapControl(t('tabs.Traces'));
+      await tapControl(t('traces:zones.title'));
+      await tapControl(t('traces:zones.add'));
+      await tapControl(t('actions.save'));
+      await tapControl(t('actions.back'));
+      await setDeviceState({ isOnline: false, locationSignal: 'weak' });
+      await launchApp();
+
+      await tapControl(t('tabs.Profile'));
+      await capture('Me, with surveys');
+      await tapControl(buildings.title);
+      await capture('Earlier responses, offline');
+      await tapControl(t('questionnaires:survey.newResponse'));
+      await scrollToText(t('questionnaires:form.privacyZone'));
+      await capture('Rough position in a privacy zone');
+    },
+  },
+  {
     name: 'Survey without location permission',
     login: 'surveyor',
     deviceState: { locationPermission: 'blocked' },

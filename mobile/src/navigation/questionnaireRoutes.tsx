@@ -2,6 +2,7 @@ import type { PathConfigMap } from '@react-navigation/native';
 
 import type { QuestionnaireOutline } from '../components/responses/responsePages';
 import { useOutdatedResponseRecovery } from '../hooks/questionnaires/useOutdatedResponseRecovery';
+import { useOwnResponseSubscriptions } from '../hooks/questionnaires/useOwnResponseSubscriptions';
 import { QuestionnaireBuilderScreen } from '../screens/questionnaires/QuestionnaireBuilderScreen';
 import { QuestionnairePreviewScreen } from '../screens/questionnaires/QuestionnairePreviewScreen';
 import { QuestionnaireScreen } from '../screens/questionnaires/QuestionnaireScreen';
@@ -55,5 +56,6 @@ export const questionnaireScreens = (
 /** Runs for as long as the user is signed in. */
 export function useQuestionnaireEffects(): void {
   useListJoinedQuestionnairesQuery();
+  useOwnResponseSubscriptions();
   useOutdatedResponseRecovery();
 }

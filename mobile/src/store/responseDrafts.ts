@@ -1,11 +1,15 @@
 import { adaptAnswers, getAnswerItems, isEmptyAnswer } from '@nabura/domain/answers';
+import { ERROR_CODES, ERROR_STATUS_BY_CODE } from '@nabura/domain/errors';
 import type { Questionnaire } from '@nabura/domain/questionnaires';
 import { listResponsePhotoKeys } from '@nabura/domain/responses';
 import type { ResponseContent } from '@nabura/domain/responses';
 
+import { isRefusal } from '../api/failures';
+import { joinFacts } from '../i18n/formatters';
 import type { Outbox } from '../offline/outbox';
 import type { OutboxEntry, OutboxItem } from '../offline/outboxItem';
 import type { CollectionDefinition, RecordStorage } from '../offline/recordStorage';
+import { findResponseTitle } from './responseTitle';
 
 /** A response that is being entered. Its photo keys are the ids of files on the device. */
 export interface ResponseDraft extends Omit<ResponseContent, 'completedAt'> {
@@ -57,7 +61,7 @@ export function listDraftPhotoIds(
 }
 
 export function createResponseEntry(
-  { title, questions }: Questionnaire,
+  { title, isSurvey, questions }: Questionnaire,
   { pageIndex: _pageIndex, ...draft }: ResponseDraft,
   nowMs: number,
 ): OutboxEntry<ResponseContent> {
@@ -66,7 +70,28 @@ export function createResponseEntry(
     answers: adaptAnswers(questions, draft.answers),
     completedAt: draft.completedAt ?? new Date(nowMs).toISOString(),
   };
-  return { id: draft.id, title, payload, photoIds: listResponsePhotoKeys(questions, payload) };
+  const siteTitle = isSurvey && findResponseTitle(questions, payload.answers);
+
+  return {
+    id: draft.id,
+    title: joinFacts(siteTitle, title),
+    payload,
+    photoIds: listResponsePhotoKeys(questions, payload),
+  };
+}
+
+/**
+ * The server accepts a repeated response unchanged, so only a refusal proves that it holds no
+ * copy. After any other failure it may have one, and would then ignore an edit.
+ */
+export function isResponseEditable({ status, lastError }: OutboxItem): boolean {
+  if (status !== 'failed' || lastError === null) {
+    return false;
+  }
+
+  const errorCode = ERROR_CODES.find(code => code === lastError);
+  const httpStatus = errorCode ? ERROR_STATUS_BY_CODE[errorCode] : null;
+  return isRefusal({ failureCode: lastError, status: httpStatus });
 }
 
 export async function restoreDraft(

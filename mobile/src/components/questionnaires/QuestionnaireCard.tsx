@@ -20,10 +20,12 @@ export function QuestionnaireCard({ questionnaire }: { questionnaire: Questionna
   const isAnswered = !isSurvey && ownResponseCount + unsentItems.length > 0;
 
   function getStateLabel() {
+    const draftLabel = drafts.length > 0 && t('states.draft');
+
     if (isSurvey) {
-      return t('states.survey');
+      return joinFacts(t('states.survey'), draftLabel);
     }
-    return isAnswered ? t('states.answered') : drafts.length > 0 && t('states.draft');
+    return isAnswered ? t('states.answered') : draftLabel;
   }
 
   return (

@@ -7,7 +7,7 @@ import type { ResponseDraft } from '../../store/responseDrafts';
 import { Banner } from '../common/Banner';
 
 /** For a draft that cannot be submitted. It is kept, since the questionnaire may open again. */
-export function UnsentDraftBanner({ draft }: { draft: ResponseDraft }) {
+export function UnsentDraftBanner({ draft, message }: { draft: ResponseDraft; message?: string }) {
   const { t } = useTranslation('questionnaires');
   const confirmDiscard = useConfirmDiscard();
   const removeDraft = useRemoveDraft();
@@ -23,6 +23,7 @@ export function UnsentDraftBanner({ draft }: { draft: ResponseDraft }) {
       tone="warning"
       icon="create-outline"
       title={t('discard.remainingDraft')}
+      message={message}
       action={{ label: t('discard.action'), onPress: discardDraft }}
     />
   );

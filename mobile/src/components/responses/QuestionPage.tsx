@@ -5,9 +5,7 @@ import type { Zone } from '@nabura/domain/zones';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { useIsInsidePrivacyZone } from '../../hooks/traces/useIsInsidePrivacyZone';
 import { joinFacts } from '../../i18n/formatters';
-import { Banner } from '../common/Banner';
 import { TextLink } from '../common/TextLink';
 import { TextField } from '../forms/TextField';
 import { LocationField } from '../map/LocationField';
@@ -15,6 +13,7 @@ import { PhotoField } from '../photos/PhotoField';
 import { RESPONSE_PIN } from '../questionnaires/appearances';
 import { ChoiceInput } from './ChoiceInput';
 import { PageHeading } from './PageHeading';
+import { PrivacyZoneBanner } from './PrivacyZoneBanner';
 import { ScaleInput } from './ScaleInput';
 
 const MAP_HEIGHT_FRACTION = 0.35;
@@ -70,7 +69,6 @@ function AnswerInput({ question, answer, onChange, zone, error }: QuestionPagePr
 export function QuestionPage(props: QuestionPageProps) {
   const { t } = useTranslation(['questionnaires', 'common']);
   const { question, answer, onChange } = props;
-  const isInsidePrivacyZone = useIsInsidePrivacyZone(getAnswerPosition(answer));
   const requirement = t(question.required ? 'form.required' : 'common:optional');
   const canClear =
     !question.required && answer !== undefined && CLEARABLE_KINDS.includes(question.kind);
@@ -82,9 +80,7 @@ export function QuestionPage(props: QuestionPageProps) {
         hint={joinFacts(t(`kinds.${question.kind}.instruction`), requirement)}
       />
       <AnswerInput {...props} />
-      {isInsidePrivacyZone && (
-        <Banner tone="warning" icon="shield-outline" title={t('form.privacyZone')} />
-      )}
+      <PrivacyZoneBanner position={getAnswerPosition(answer)} />
       {canClear && <TextLink label={t('form.clearAnswer')} onPress={() => onChange(undefined)} />}
     </>
   );

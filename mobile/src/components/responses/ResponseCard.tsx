@@ -8,12 +8,12 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinFacts } from '../../i18n/formatters';
+import { findResponseTitle } from '../../store/responseTitle';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { Photo } from '../photos/Photo';
-import { findResponseTitle } from './responseTitle';
 
 interface ResponseCardProps extends PropsWithChildren {
   questions: Question[];

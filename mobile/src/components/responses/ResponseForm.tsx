@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFreshPosition } from '../../hooks/questionnaires/useFreshPosition';
+import { useHardwareBack } from '../../hooks/questionnaires/useHardwareBack';
 import { useProjectZone } from '../../hooks/questionnaires/useProjectZone';
 import type { UpdateDraft } from '../../hooks/questionnaires/useResponseDraft';
 import type { ResponseDraft } from '../../store/responseDrafts';
@@ -71,6 +72,9 @@ export function ResponseForm({
     }
   }
 
+  const openPreviousPage = pageIndex > 0 ? () => openPage(pageIndex - 1) : null;
+  useHardwareBack(isSubmitting ? null : openPreviousPage);
+
   const error = isOpenedFromReview ? getPageError(page) : undefined;
   const nextIndex = isOpenedFromReview ? reviewIndex : pageIndex + 1;
   const nextAction = {
@@ -90,7 +94,7 @@ export function ResponseForm({
         key={pageIndex}
         footer={
           <FormButtons
-            onBack={pageIndex > 0 ? () => openPage(pageIndex - 1) : null}
+            onBack={openPreviousPage}
             nextAction={page.type === 'review' ? null : nextAction}
             onSubmit={handleSubmit}
             isSurvey={isSurvey}

@@ -12,6 +12,7 @@ import { LocationField } from '../map/LocationField';
 import { PhotoField } from '../photos/PhotoField';
 import { RESPONSE_PIN } from '../questionnaires/appearances';
 import { PageHeading } from './PageHeading';
+import { PrivacyZoneBanner } from './PrivacyZoneBanner';
 
 /** Beyond this, the pin may well be on the building next door. */
 const POOR_ACCURACY_M = 20;
@@ -51,6 +52,7 @@ export function SitePage({ draft, updateDraft, zone, isLocating, error }: SitePa
       {(draft.accuracyM ?? 0) > POOR_ACCURACY_M && (
         <Banner tone="warning" icon="locate-outline" title={t('site.poorAccuracy')} />
       )}
+      <PrivacyZoneBanner position={position} />
       <PhotoField
         photoKeys={draft.photoKeys}
         onChange={photoKeys => updateDraft(current => ({ ...current, photoKeys }))}

@@ -2,25 +2,17 @@ import type { ResponseContent } from '@nabura/domain/responses';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { FailureCode } from '../../api/failures';
 import { useAccount } from '../../context/AccountContext';
 import { useConfirmDiscard } from '../../hooks/questionnaires/useConfirmDiscard';
 import { useOpenResponseForm } from '../../hooks/questionnaires/useOpenResponseForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { OutboxItem } from '../../offline/outboxItem';
-import { restoreDraft } from '../../store/responseDrafts';
+import { isResponseEditable, restoreDraft } from '../../store/responseDrafts';
 import { spacing } from '../../styles/tokens';
 import { PillButton } from '../common/PillButton';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { DeliveryError } from '../states/DeliveryError';
 import { DeliveryStatus } from '../states/DeliveryStatus';
-
-/** After one of these the server may hold the response already, and would ignore an edit. */
-const INCONCLUSIVE_FAILURE_CODES: FailureCode[] = [
-  'network_error',
-  'service_unavailable',
-  'internal_error',
-];
 
 interface UnsentResponseNoticeProps {
   item: OutboxItem<ResponseContent>;
@@ -33,7 +25,6 @@ export function UnsentResponseNotice({ item, onRemove }: UnsentResponseNoticePro
   const account = useAccount();
   const confirmDiscard = useConfirmDiscard();
   const openResponseForm = useOpenResponseForm(item.payload.questionnaireId);
-  const failureCode = item.status === 'failed' ? item.lastError : null;
 
   const [editResponse] = useAsyncAction(async () => {
     onRemove?.();
@@ -51,27 +42,23 @@ export function UnsentResponseNotice({ item, onRemove }: UnsentResponseNoticePro
   return (
     <SurfaceCard>
       <DeliveryStatus item={item} />
-      {failureCode && (
-        <>
-          <DeliveryError item={item} />
-          <View style={styles.buttons}>
-            {!INCONCLUSIVE_FAILURE_CODES.includes(failureCode) && (
-              <PillButton
-                isCompact
-                variant="secondary"
-                label={t('actions.edit')}
-                onPress={editResponse}
-              />
-            )}
-            <PillButton
-              isCompact
-              variant="danger"
-              label={t('actions.discard')}
-              onPress={discardResponse}
-            />
-          </View>
-        </>
-      )}
+      <DeliveryError item={item} />
+      <View style={styles.buttons}>
+        {isResponseEditable(item) && (
+          <PillButton
+            isCompact
+            variant="secondary"
+            label={t('actions.edit')}
+            onPress={editResponse}
+          />
+        )}
+        <PillButton
+          isCompact
+          variant="danger"
+          label={t('actions.discard')}
+          onPress={discardResponse}
+        />
+      </View>
     </SurfaceCard>
   );
 }

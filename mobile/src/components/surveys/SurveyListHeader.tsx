@@ -7,6 +7,7 @@ import { useOpenResponseForm } from '../../hooks/questionnaires/useOpenResponseF
 import { useScheduleFigures } from '../../hooks/questionnaires/useScheduleFigures';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { findResponseTitle } from '../../store/responseTitle';
 import { Banner } from '../common/Banner';
 import { FigureRow } from '../common/FigureRow';
 import { IconTile } from '../common/IconTile';
@@ -14,7 +15,6 @@ import { ListCard } from '../common/ListCard';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { ResultsLink } from '../questionnaires/ResultsLink';
 import { ScheduleBanner } from '../questionnaires/ScheduleBanner';
-import { findResponseTitle } from '../responses/responseTitle';
 
 export function SurveyListHeader({ questionnaire }: { questionnaire: Questionnaire }) {
   const { t } = useTranslation('questionnaires');

@@ -2,10 +2,11 @@ import { extractPosition } from '@nabura/domain/geometry';
 import type { Questionnaire } from '@nabura/domain/questionnaires';
 import { listResponsePins } from '@nabura/domain/responses';
 import type { ResponsePin } from '@nabura/domain/responses';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAccount } from '../../context/AccountContext';
 import { useLocalResponses } from '../../hooks/questionnaires/useLocalResponses';
 import { usePosition } from '../../hooks/useLocation';
 import type { OutboxItem } from '../../offline/outboxItem';
@@ -30,8 +31,12 @@ interface SurveyMapProps {
 export function SurveyMap({ questionnaire, sentPins, bottomInset }: SurveyMapProps) {
   const { t } = useTranslation('questionnaires');
   const styles = useStyles();
+  const { locationTracker } = useAccount();
   const devicePosition = usePosition();
   const { unsentItems } = useLocalResponses(questionnaire.id);
+
+  // The default watch derives its position from networks, which the site may lack.
+  useEffect(() => locationTracker.requireHighAccuracy(), [locationTracker]);
 
   const groups = useMemo(() => {
     function listUnsentPins(status: OutboxItem['status']) {

@@ -1,6 +1,5 @@
 import type { TraceMode } from '@nabura/domain/traces';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useCurrentTimeMs } from '../../hooks/traces/useCurrentTimeMs';
 import { useLocationState } from '../../hooks/useLocation';
@@ -26,9 +25,7 @@ export function RecordingPanel({ mode, state, onStop }: RecordingPanelProps) {
 
   return (
     <MapPanel footer={<PillButton icon="stop" label={t('recording.stop')} onPress={onStop} />}>
-      <View aria-live="polite">
-        <SignalStatus signal={signal} mode={mode} />
-      </View>
+      <SignalStatus signal={signal} mode={mode} />
       <TripFigures isLarge distanceM={distanceM} durationMs={elapsedMs} />
     </MapPanel>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SignalState } from '../../location/signalState';
 import { createStyleHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -26,12 +27,22 @@ export function SignalStatus({ signal, mode }: { signal: SignalState; mode: Trac
     onPress: system.openAppSettings,
   };
 
+  function getTitle(): string {
+    if (signal === 'good') {
+      return t(`recording.${mode}`);
+    }
+    return signal === 'denied' ? t('common:location.allow') : t(`signal.${signal}.title`);
+  }
+
+  const title = getTitle();
+  useAnnouncement(title);
+
   if (signal === 'good') {
     return (
       <View style={styles.status}>
         <View style={styles.indicator} />
         <AppText role="heading" variant="bodyStrong" style={styles.label}>
-          {t(`recording.${mode}`)}
+          {title}
         </AppText>
       </View>
     );
@@ -42,7 +53,7 @@ export function SignalStatus({ signal, mode }: { signal: SignalState; mode: Trac
   return (
     <Banner
       {...BANNER_APPEARANCES[signal]}
-      title={t(`signal.${signal}.title`)}
+      title={title}
       message={t(`signal.${signal}.message`)}
       action={signal === 'approximate' ? settingsAction : undefined}
     />

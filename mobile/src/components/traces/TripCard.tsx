@@ -49,7 +49,8 @@ export function TripCard({ trip }: { trip: Trip }) {
         }
         trailing={
           feeling && (
-            <View role="img" aria-label={t(`feelings.${feeling}`)}>
+            // A flattened view would lose its label.
+            <View collapsable={false} role="img" aria-label={t(`feelings.${feeling}`)}>
               <FeelingFace
                 feeling={feeling}
                 size={26}

@@ -35,7 +35,9 @@ export function useFreshPosition(
   const { clock } = usePlatform();
   const { locationTracker } = useAccount();
   const { locateDevice, isLocating } = useLocateDevice();
-  const isFollowing = isSurvey && isFollowingDevice(draft);
+
+  // Without a network the first fix can take a minute, by when the surveyor has begun answering.
+  const isFollowing = isSurvey && (draft.lat === null || isFollowingDevice(draft));
 
   const [takePosition] = useAsyncAction(async () => {
     const sample = await locateDevice();

@@ -24,8 +24,8 @@ export function useStartRecording(): (mode: TraceMode) => void {
   const zones = usePrivacyZones();
   const zoneOffers = useCollection(ZONE_OFFER_COLLECTION);
 
-  /** Resolves with whether the user wants to add a zone first. */
-  async function offerZoneOnce(): Promise<boolean> {
+  /** Resolves with whether the user wants to add a zone first, or with null when they back out. */
+  async function offerZoneOnce(): Promise<boolean | null> {
     if (zones.length > 0 || zoneOffers.getRecord(SINGLETON_RECORD_ID)) {
       return false;
     }
@@ -36,7 +36,7 @@ export function useStartRecording(): (mode: TraceMode) => void {
       confirmLabel: t('zones.add'),
       cancelLabel: t('start.offerSkip'),
     });
-    if (!isAccepted) {
+    if (isAccepted === false) {
       await zoneOffers.putRecord(SINGLETON_RECORD_ID, true);
     }
     return isAccepted;
@@ -51,7 +51,12 @@ export function useStartRecording(): (mode: TraceMode) => void {
       return;
     }
 
-    if (await offerZoneOnce()) {
+    const shouldAddZone = await offerZoneOnce();
+    if (shouldAddZone === null) {
+      return;
+    }
+
+    if (shouldAddZone) {
       navigation.navigate('PrivacyZoneForm', { recordingMode: mode });
     } else {
       navigation.navigate('Recording', await createRecording(storage, random, mode));

@@ -14,6 +14,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { ContributionPreviewSection } from '../../components/profile/ContributionPreviewSection';
 import { OutboxRow } from '../../components/profile/OutboxRow';
 import { ProfileCard } from '../../components/profile/ProfileCard';
+import { OwnQuestionnaireSections } from '../../components/questionnaires/OwnQuestionnaireSections';
 import { useUnsentContributions } from '../../hooks/contributions/useUnsentContributions';
 import { useTagRefreshControl } from '../../hooks/projects/useTagRefreshControl';
 import { useUnsentItems } from '../../hooks/useOutbox';
@@ -24,7 +25,13 @@ export function ProfileScreen() {
   const navigation = useNavigation();
   const unsentItems = useUnsentItems();
   const unsentContributions = useUnsentContributions();
-  const refreshControl = useTagRefreshControl(['Me', 'ContributionList', 'Event', 'Challenge']);
+  const refreshControl = useTagRefreshControl([
+    'Me',
+    'ContributionList',
+    'Event',
+    'Challenge',
+    'Questionnaire',
+  ]);
 
   const hasUnsentItems = unsentItems.length > 0;
   const outboxRow = <OutboxRow items={unsentItems} />;
@@ -38,6 +45,7 @@ export function ProfileScreen() {
       <ScrollContent refreshControl={refreshControl}>
         <ProfileCard />
         {hasUnsentItems && <RowGroup>{outboxRow}</RowGroup>}
+        <OwnQuestionnaireSections />
         <ContributionPreviewSection
           title={t('contributions:own.title')}
           path="/me/contributions"

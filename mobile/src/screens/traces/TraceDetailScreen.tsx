@@ -1,18 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/common/AppText';
+import { IconTile } from '../../components/common/IconTile';
+import { ListCard } from '../../components/common/ListCard';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { DeliveryStatus } from '../../components/states/DeliveryStatus';
-import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { PRIVACY_ZONE_PIN } from '../../components/traces/appearances';
 import { SharingCard } from '../../components/traces/SharingCard';
 import { TrimmingBanner } from '../../components/traces/TrimmingBanner';
 import { TripAnswerCard } from '../../components/traces/TripAnswerCard';
+import { TripExplanationCard } from '../../components/traces/TripExplanationCard';
 import { TripFigures } from '../../components/traces/TripFigures';
 import { TripMenuButton } from '../../components/traces/TripMenuButton';
 import { useTripDetail } from '../../hooks/traces/useTripDetail';
@@ -27,6 +30,7 @@ import { traceUploadKind } from '../../store/outbox/traceKinds';
 
 function TripContent({ trip: { id, segments, totals, tripAnswer } }: { trip: TripDetail }) {
   const { t } = useTranslation('traces');
+  const navigation = useNavigation();
   const { formatDate, formatTime } = useFormatters();
   const upload = useOutboxItem(traceUploadKind, id);
   const line = useMemo(() => ({ shared: segments, hidden: [] }), [segments]);
@@ -46,13 +50,21 @@ function TripContent({ trip: { id, segments, totals, tripAnswer } }: { trip: Tri
       {segments.length > 0 ? (
         <SharingCard line={line} totalDistanceM={totals.distanceM} mapHeight={280} />
       ) : (
-        <EmptyView
-          {...PRIVACY_ZONE_PIN}
+        <TripExplanationCard
+          isDeviceOnly
           title={t('sharing.deviceOnly')}
           message={t('sharing.deviceOnlyMessage')}
         />
       )}
       {tripAnswer && <TripAnswerCard answer={tripAnswer} />}
+      {segments.length === 0 && (
+        <ListCard
+          leading={<IconTile {...PRIVACY_ZONE_PIN} />}
+          title={t('zones.title')}
+          subtitle={t('detail.zoneHint')}
+          onPress={() => navigation.navigate('PrivacyZones')}
+        />
+      )}
     </ScrollContent>
   );
 }

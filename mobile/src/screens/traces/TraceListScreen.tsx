@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/common/IconButton';
-import { IconTile } from '../../components/common/IconTile';
-import { ListCard } from '../../components/common/ListCard';
 import { Section } from '../../components/common/Section';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -17,6 +15,7 @@ import { PatternCard } from '../../components/traces/PatternCard';
 import { StartButtons } from '../../components/traces/StartButtons';
 import { TrimmingBanner } from '../../components/traces/TrimmingBanner';
 import { TripCard } from '../../components/traces/TripCard';
+import { TripExplanationCard } from '../../components/traces/TripExplanationCard';
 import { useTripHistory } from '../../hooks/traces/useTripHistory';
 import type { Trip, TripMonth } from '../../store/traces/tripHistory';
 import { spacing } from '../../styles/tokens';
@@ -36,6 +35,7 @@ export function TraceListScreen() {
   const navigation = useNavigation();
   const { query, months, currentMonth, isMonthComplete } = useTripHistory();
   const rows = useMemo(() => months.flatMap(listRows), [months]);
+  const isEmpty = query.currentData !== undefined && rows.length === 0;
 
   function renderRow({ item }: { item: HistoryRow }) {
     return item.type === 'trip' ? (
@@ -64,17 +64,23 @@ export function TraceListScreen() {
           <View style={styles.header}>
             <StartButtons />
             <TrimmingBanner />
-            <MonthFigures month={currentMonth} isComplete={isMonthComplete(currentMonth)} />
-            <PatternCard />
-            <Section title={t('history.title')} />
+            {!isEmpty && (
+              <>
+                <MonthFigures month={currentMonth} isComplete={isMonthComplete(currentMonth)} />
+                <PatternCard />
+                <Section title={t('history.title')} />
+              </>
+            )}
           </View>
         }
         emptyView={
-          <ListCard
-            leading={<IconTile icon={MODE_ICONS.walk} />}
-            title={t('history.emptyTitle')}
-            subtitle={t('history.emptyMessage')}
-          />
+          <View style={styles.emptyView}>
+            <TripExplanationCard
+              title={t('history.emptyTitle')}
+              message={t('history.emptyMessage')}
+            />
+            <PatternCard />
+          </View>
         }
       />
     </Screen>
@@ -83,4 +89,5 @@ export function TraceListScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.xs },
+  emptyView: { gap: spacing.md },
 });

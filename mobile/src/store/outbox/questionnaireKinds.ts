@@ -1,10 +1,12 @@
 import type { Answers } from '@nabura/domain/answers';
+import { extractPosition } from '@nabura/domain/geometry';
 import type { QuestionnaireInput } from '@nabura/domain/questionnaires';
+import { listResponsePins } from '@nabura/domain/responses';
 import type { ResponseContent, SubmittedResponse } from '@nabura/domain/responses';
 
 import { listPagedItems } from '../paging';
 import { questionnairesApi } from '../questionnairesApi';
-import { RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
+import { isResponseEditable, RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
 import { responsesApi } from '../responsesApi';
 import type { OutboxKind, SendContext } from './outboxKind';
 
@@ -49,6 +51,16 @@ function prependOwnResponse(response: SubmittedResponse) {
   });
 }
 
+function prependOwnPin(response: SubmittedResponse) {
+  const { id, questionnaireId } = response;
+
+  return responsesApi.util.updateQueryData('listOwnResponsePins', questionnaireId, pins => {
+    if (!pins.some(pin => pin.id === id)) {
+      pins.unshift(...listResponsePins([response], extractPosition));
+    }
+  });
+}
+
 function incrementOwnResponseCount(questionnaireId: string) {
   return questionnairesApi.util.updateQueryData('listJoinedQuestionnaires', undefined, items => {
     const questionnaire = items.find(item => item.id === questionnaireId);
@@ -61,10 +73,10 @@ function incrementOwnResponseCount(questionnaireId: string) {
 export const responseKind: OutboxKind<ResponseContent> = {
   name: 'response',
   category: 'response',
-  getEditTarget: ({ id, payload }) => ({
-    name: 'ResponseDetail',
-    params: { questionnaireId: payload.questionnaireId, responseId: id },
-  }),
+  getEditTarget(item) {
+    const params = { questionnaireId: item.payload.questionnaireId, responseId: item.id };
+    return isResponseEditable(item) ? { name: 'ResponseDetail', params } : undefined;
+  },
   async sendPayload(payload, context) {
     const { dispatch, resolvePhotoKey, storage } = context;
     const content = {
@@ -80,6 +92,7 @@ export const responseKind: OutboxKind<ResponseContent> = {
     // The connection may drop again before these lists are refetched.
     dispatch(incrementOwnResponseCount(response.questionnaireId));
     dispatch(prependOwnResponse(response));
+    dispatch(prependOwnPin(response));
 
     // The draft still exists when the app was killed right after queueing the response.
     await storage.getCollection(RESPONSE_DRAFT_COLLECTION).removeRecord(payload.id);

@@ -113,6 +113,7 @@ export const questionnaires = {
     title: 'Diese Antworten verwerfen?',
     message: 'Sie werden samt Fotos von deinem Handy entfernt.',
     remainingDraft: 'Auf deinem Handy liegt noch ein nicht gesendeter Entwurf',
+    unavailable: 'Der Fragebogen ist nicht mehr verfügbar.',
   },
   deletion: {
     title: 'Diesen Fragebogen löschen?',
@@ -194,5 +195,9 @@ export const questionnaires = {
       duplicateOption: 'Diese Option gibt es schon',
       closingOrder: 'Wähle eine Zeit nach dem Beginn',
     },
+  },
+  own: {
+    surveys: 'Meine Erhebungen',
+    drafts: 'Meine Entwürfe',
   },
 };

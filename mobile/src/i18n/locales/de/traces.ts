@@ -169,6 +169,7 @@ export const traces = {
     deleteMessage:
       'Er verschwindet auch aus den Mustern im Viertel und aus deinen Challenges. Das lässt sich nicht rückgängig machen.',
     deleted: 'Weg gelöscht',
+    zoneHint: 'Ansehen oder ändern, was ausgelassen wird',
   },
   zones: {
     title: 'Privatzonen',

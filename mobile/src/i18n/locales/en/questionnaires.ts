@@ -111,6 +111,7 @@ export const questionnaires = {
     title: 'Discard these answers?',
     message: 'They will be removed from your phone, with their photos.',
     remainingDraft: 'A draft that wasn’t sent is still on your phone',
+    unavailable: 'Its questionnaire is no longer available.',
   },
   deletion: {
     title: 'Delete this questionnaire?',
@@ -193,5 +194,9 @@ export const questionnaires = {
       duplicateOption: 'This option is there already',
       closingOrder: 'Choose a time after it opens',
     },
+  },
+  own: {
+    surveys: 'My surveys',
+    drafts: 'My drafts',
   },
 };

@@ -169,6 +169,7 @@ export const traces = {
     deleteMessage:
       'It also disappears from the neighbourhood patterns and your challenges. This can’t be undone.',
     deleted: 'Trip deleted',
+    zoneHint: 'See or change what is left out',
   },
   zones: {
     title: 'Privacy zones',

@@ -113,6 +113,7 @@ export const questionnaires = {
     title: 'Abandonner ces réponses\u00A0?',
     message: 'Elles seront retirées de votre téléphone, avec leurs photos.',
     remainingDraft: 'Un brouillon non envoyé est resté sur votre téléphone',
+    unavailable: 'Son questionnaire n’est plus disponible.',
   },
   deletion: {
     title: 'Supprimer ce questionnaire\u00A0?',
@@ -195,5 +196,9 @@ export const questionnaires = {
       duplicateOption: 'Ce choix existe déjà',
       closingOrder: 'Choisissez un moment après l’ouverture',
     },
+  },
+  own: {
+    surveys: 'Mes enquêtes',
+    drafts: 'Mes brouillons',
   },
 };

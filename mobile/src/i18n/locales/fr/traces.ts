@@ -170,6 +170,7 @@ export const traces = {
     deleteMessage:
       'Il disparaîtra aussi des flux du quartier et de vos défis. Cette action est définitive.',
     deleted: 'Trajet supprimé',
+    zoneHint: 'Voir ou modifier ce qui est exclu',
   },
   zones: {
     title: 'Zones privées',

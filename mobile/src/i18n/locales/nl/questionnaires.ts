@@ -112,6 +112,7 @@ export const questionnaires = {
     title: 'Deze antwoorden weggooien?',
     message: 'Ze worden met hun foto’s van je telefoon verwijderd.',
     remainingDraft: 'Er staat nog een niet verzonden concept op je telefoon',
+    unavailable: 'De vragenlijst is niet meer beschikbaar.',
   },
   deletion: {
     title: 'Deze vragenlijst verwijderen?',
@@ -194,5 +195,9 @@ export const questionnaires = {
       duplicateOption: 'Deze keuze staat er al',
       closingOrder: 'Kies een tijd na de opening',
     },
+  },
+  own: {
+    surveys: 'Mijn veldonderzoeken',
+    drafts: 'Mijn concepten',
   },
 };

@@ -169,6 +169,7 @@ export const traces = {
     deleteMessage:
       'Hij verdwijnt ook uit de buurtpatronen en je uitdagingen. Dit kun je niet ongedaan maken.',
     deleted: 'Tocht verwijderd',
+    zoneHint: 'Bekijk of wijzig wat wordt weggelaten',
   },
   zones: {
     title: 'Privacyzones',
