@@ -1,9 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { MAX_RECORDED_POINT_COUNT } from '../../mobile/src/store/traces/recorder';
 import { movePosition } from '../factories/traces';
 import { changeDevice, restartApp } from '../support/app';
-import { installBackButton } from '../support/backButton';
 import { enterText, getMapSource, pressButton, pressControl } from '../support/interactions';
 import {
   answerTripQuestions,
@@ -65,12 +64,11 @@ describe('starting', () => {
   });
 
   test('repeats an offer that was dismissed without an answer', async () => {
-    const pressBackButton = installBackButton();
     const { launchAt } = await startResidentEnvironment();
     await launchAt('traces');
     await pressButton('Start walk');
-    await screen.findByText('Keep your home off the map');
-    await pressBackButton();
+    const sheetTitle = await screen.findByText('Keep your home off the map');
+    await fireEventAsync(sheetTitle, 'accessibilityEscape');
 
     await pressButton('Start walk');
 

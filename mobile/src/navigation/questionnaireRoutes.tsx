@@ -33,16 +33,8 @@ export const QUESTIONNAIRE_PATHS: PathConfigMap<QuestionnaireRoutes> = {
 
 export const questionnaireScreens = (
   <>
-    <Stack.Screen
-      name="Questionnaire"
-      component={QuestionnaireScreen}
-      getId={({ params }) => params.questionnaireId}
-    />
-    <Stack.Screen
-      name="Results"
-      component={ResultsScreen}
-      getId={({ params }) => params.questionnaireId}
-    />
+    <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+    <Stack.Screen name="Results" component={ResultsScreen} />
     <Stack.Screen name="ResponseDetail" component={ResponseDetailScreen} />
     <Stack.Screen name="ResponseList" component={ResponseListScreen} />
     <Stack.Group screenOptions={FORM_OPTIONS}>

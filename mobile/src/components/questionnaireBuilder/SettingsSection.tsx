@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
 import type { BuilderControl } from '../../hooks/questionnaires/useBuilderForm';
-import { useJoinedProjects } from '../../hooks/useJoinedProjects';
+import { useJoinedProject } from '../../hooks/useJoinedProjects';
 import { Section } from '../common/Section';
 import { DateTimeField } from '../forms/DateTimeField';
 import { SwitchRow } from '../forms/SwitchRow';
@@ -21,7 +21,7 @@ interface SettingsSectionProps {
 export function SettingsSection({ control, projectId, isLocked }: SettingsSectionProps) {
   const { t } = useTranslation('questionnaires');
   const { clock } = usePlatform();
-  const isProfessional = useJoinedProjects()?.find(({ id }) => id === projectId)?.isProfessional;
+  const isProfessional = useJoinedProject(projectId)?.isProfessional;
   const { field: isSurvey } = useController({ control, name: 'isSurvey' });
   const { field: opensAt } = useController({ control, name: 'opensAt' });
   const { field: closesAt, fieldState } = useController({ control, name: 'closesAt' });

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeleteQuestionnaireMutation } from '../../store/questionnairesApi';
-import { IconButton } from '../common/IconButton';
+import { MenuButton } from '../common/MenuButton';
 import { useSheets } from '../sheets/SheetProvider';
 
 export function OrganiserMenuButton({ questionnaire }: { questionnaire: Questionnaire }) {
   const { t } = useTranslation(['questionnaires', 'common']);
   const navigation = useNavigation();
-  const { askConfirmation, showMenu } = useSheets();
+  const { askConfirmation } = useSheets();
   const [deleteQuestionnaire] = useDeleteQuestionnaireMutation();
   const builderParams = { projectId: questionnaire.projectId, questionnaireId: questionnaire.id };
 
@@ -28,9 +28,9 @@ export function OrganiserMenuButton({ questionnaire }: { questionnaire: Question
     }
   });
 
-  function openMenu() {
-    showMenu({
-      actions: [
+  return (
+    <MenuButton
+      actions={[
         {
           icon: 'create-outline',
           label: t('common:actions.edit'),
@@ -53,16 +53,7 @@ export function OrganiserMenuButton({ questionnaire }: { questionnaire: Question
           isDestructive: true,
           onPress: confirmDeletion,
         },
-      ],
-    });
-  }
-
-  return (
-    <IconButton
-      variant="plain"
-      icon="ellipsis-horizontal"
-      label={t('common:actions.more')}
-      onPress={openMenu}
+      ]}
     />
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFreshPosition } from '../../hooks/questionnaires/useFreshPosition';
 import { useHardwareBack } from '../../hooks/questionnaires/useHardwareBack';
-import { useProjectZone } from '../../hooks/questionnaires/useProjectZone';
 import type { UpdateDraft } from '../../hooks/questionnaires/useResponseDraft';
+import { useJoinedProject } from '../../hooks/useJoinedProjects';
 import type { ResponseDraft } from '../../store/responseDrafts';
 import { Banner } from '../common/Banner';
 import { FormContent } from '../layout/FormContent';
@@ -39,7 +39,7 @@ export function ResponseForm({
 }: ResponseFormProps) {
   const { t } = useTranslation('questionnaires');
   const { projectId, isSurvey, questions } = questionnaire;
-  const zone = useProjectZone(projectId);
+  const zone = useJoinedProject(projectId)?.zone;
   const isLocating = useFreshPosition(isSurvey, rawDraft, updateDraft);
   const [isOpenedFromReview, setIsOpenedFromReview] = useState(false);
 

@@ -5,7 +5,7 @@ import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProjectZone } from '../../hooks/questionnaires/useProjectZone';
+import { useJoinedProject } from '../../hooks/useJoinedProjects';
 import { useTheme } from '../../styles/theme';
 import { BaseMap } from '../map/BaseMap';
 import { createPositionSource, createZoneSource } from '../map/mapSources';
@@ -33,7 +33,7 @@ export function ResponseMap({
   const theme = useTheme();
   const navigation = useNavigation();
   const { id: questionnaireId, projectId } = questionnaire;
-  const zone = useProjectZone(projectId);
+  const zone = useJoinedProject(projectId)?.zone;
 
   const sources = useMemo(() => {
     function openResponse({ properties }: Feature) {

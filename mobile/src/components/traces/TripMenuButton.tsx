@@ -9,7 +9,7 @@ import { useTripFormatters } from '../../hooks/traces/useTripFormatters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatGpx } from '../../location/gpx';
 import { deleteTrip } from '../../store/traces/tripActions';
-import { IconButton } from '../common/IconButton';
+import { MenuButton } from '../common/MenuButton';
 import { useToast } from '../common/ToastProvider';
 import { useSheets } from '../sheets/SheetProvider';
 
@@ -18,7 +18,7 @@ export function TripMenuButton({ trip }: { trip: TripDetail }) {
   const navigation = useNavigation();
   const account = useAccount();
   const { sharing } = usePlatform();
-  const { askConfirmation, showMenu } = useSheets();
+  const { askConfirmation } = useSheets();
   const { showToast } = useToast();
   const { formatTripTitle } = useTripFormatters();
   const { id, segments, totals, tripAnswer } = trip;
@@ -43,9 +43,9 @@ export function TripMenuButton({ trip }: { trip: TripDetail }) {
     }
   });
 
-  function showActions() {
-    showMenu({
-      actions: [
+  return (
+    <MenuButton
+      actions={[
         segments.length > 0 && {
           icon: 'download-outline',
           label: t('detail.exportGpx'),
@@ -58,16 +58,7 @@ export function TripMenuButton({ trip }: { trip: TripDetail }) {
           isDestructive: true,
           onPress: confirmDeletion,
         },
-      ],
-    });
-  }
-
-  return (
-    <IconButton
-      variant="plain"
-      icon="ellipsis-horizontal"
-      label={t('common:actions.more')}
-      onPress={showActions}
+      ]}
     />
   );
 }

@@ -6,7 +6,7 @@ import type { ResponseContent, SubmittedResponse } from '@nabura/domain/response
 
 import { listPagedItems } from '../paging';
 import { questionnairesApi } from '../questionnairesApi';
-import { isResponseEditable, RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
+import { RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
 import { responsesApi } from '../responsesApi';
 import type { OutboxKind, SendContext } from './outboxKind';
 
@@ -75,7 +75,7 @@ export const responseKind: OutboxKind<ResponseContent> = {
   category: 'response',
   getEditTarget(item) {
     const params = { questionnaireId: item.payload.questionnaireId, responseId: item.id };
-    return isResponseEditable(item) ? { name: 'ResponseDetail', params } : undefined;
+    return { name: 'ResponseDetail', params };
   },
   async sendPayload(payload, context) {
     const { dispatch, resolvePhotoKey, storage } = context;
