@@ -5,7 +5,7 @@ import { createContribution } from '../factories/contributions';
 import { createProject } from '../factories/projects';
 import { createTrace } from '../factories/traces';
 import { createResident } from '../factories/users';
-import { launchApp } from '../support/app';
+import { launchApp, restartApp } from '../support/app';
 import { startEnvironment } from '../support/environment';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 
@@ -19,12 +19,11 @@ async function createFixture(overrides) {
 async function openNewChallenge() {
   const { server, platform } = await startEnvironment();
   const { project, organiser } = await createProject(server);
-  await launchApp(platform, {
-    account: organiser,
-    url: `nabura://challenges?projectId=${project.id}`,
-  });
+  const url = `nabura://challenges?projectId=${project.id}`;
+  await launchApp(platform, { account: organiser, url });
   await pressButton('New challenge');
   await enterText('Title', 'Leave the car at home');
+  return { platform, url };
 }
 
 test('shows the goal, the dates and the progress', async () => {
@@ -107,6 +106,15 @@ test('opens a new challenge after publishing it', async () => {
 
   await screen.findByRole('button', { name: 'Join the challenge' });
   expect(screen.getByText('Goal: 20 km traced · 14 days left')).toBeOnTheScreen();
+});
+
+test('keeps a half-written challenge when the app is killed', async () => {
+  const { platform, url } = await openNewChallenge();
+
+  await restartApp(platform, { url });
+  await pressButton('New challenge');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Leave the car at home');
 });
 
 test.each(['1.000', '0'])('explains why the goal %p is refused', async text => {

@@ -7,6 +7,8 @@ import { fillNewEvent, pickDateTime } from '../support/activitySteps';
 import { changeDevice, launchApp, restartApp } from '../support/app';
 import { startEnvironment } from '../support/environment';
 import { enterText, pressButton, pressControl } from '../support/interactions';
+import { MAX_RETRY_DELAY_MS } from '../../mobile/src/api/backoff';
+import { openUnsentItemForm, submitWithLostResponse } from '../support/creationSteps';
 
 async function openEvent(role, getOverrides = () => ({})) {
   const { server, platform } = await startEnvironment();
@@ -125,6 +127,18 @@ describe("the organiser's menu", () => {
 });
 
 describe('a new event', () => {
+  /** Resolves with the function that lets the POST through. */
+  async function publishWithHeldRequest(platform) {
+    let releaseRequest;
+    const release = new Promise(resolve => (releaseRequest = resolve));
+    await fillNewEvent('Night walk');
+    platform.network.interceptRequests(({ method }) => (method === 'POST' ? release : undefined));
+
+    await pressButton('Publish');
+    await waitFor(() => expect(platform.network.listRequests('POST', '/events')).toHaveLength(1));
+    return releaseRequest;
+  }
+
   test('needs a pin', async () => {
     await openProjectEvents();
 
@@ -153,6 +167,55 @@ describe('a new event', () => {
     await pressButton('New event');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Night walk');
+  });
+
+  test('keeps an edit that follows a lost response', async () => {
+    const { server, platform } = await openProjectEvents();
+    await fillNewEvent('Night walk');
+    await submitWithLostResponse(platform, 'Publish');
+
+    await openUnsentItemForm();
+    await enterText('Title', 'Evening walk');
+    await pressButton('Publish');
+
+    await waitFor(() => expect(server.tables.events).toMatchObject([{ title: 'Evening walk' }]));
+  });
+
+  test("does not undo another organiser's edit when it is sent again", async () => {
+    const { server, platform } = await openProjectEvents();
+    await fillNewEvent('Night walk');
+    await submitWithLostResponse(platform, 'Publish');
+    server.tables.events[0].title = 'Evening walk';
+
+    await changeDevice(() => platform.clock.advanceTime(MAX_RETRY_DELAY_MS));
+
+    await waitFor(() => expect(screen.queryByText('Waiting to send')).toBeNull());
+    expect(server.tables.events).toMatchObject([{ title: 'Evening walk' }]);
+  });
+
+  test('is created once when the app is killed while sending it', async () => {
+    const { server, platform, url } = await openProjectEvents();
+    const releaseRequest = await publishWithHeldRequest(platform);
+    await restartApp(platform, { url });
+    releaseRequest();
+
+    await pressButton('New event');
+    await pressButton('Publish');
+
+    await screen.findByText('No one yet');
+    expect(server.tables.events).toHaveLength(1);
+  });
+
+  test('leaves the current screen open when it arrives after the form was closed', async () => {
+    const { platform } = await openProjectEvents();
+    const releaseRequest = await publishWithHeldRequest(platform);
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    releaseRequest();
+
+    await waitFor(() => expect(screen.queryByText('Sending…')).toBeNull());
+    expect(await screen.findByRole('button', { name: /Night walk/ })).toBeOnTheScreen();
   });
 
   test('is queued offline and listed after reconnection', async () => {

@@ -11,10 +11,11 @@ import {
 } from '../factories/contributions';
 import { createFlag } from '../factories/flags';
 import { createResident } from '../factories/users';
-import { changeDevice, launchApp } from '../support/app';
+import { changeDevice, launchApp, restartApp } from '../support/app';
 import { launchOnContribution } from '../support/contributionSteps';
 import { startEnvironment } from '../support/environment';
 import { enterText, pressButton, pressControl } from '../support/interactions';
+import { openUnsentItemForm, submitWithLostResponse } from '../support/creationSteps';
 
 function readFlaggedItems({ organiser, project }) {
   return readAllPages(organiser.client, `/projects/${project.id}/flags`);
@@ -49,6 +50,17 @@ describe('official replies', () => {
     expect(screen.getByText('Four trees go in this autumn.')).toBeOnTheScreen();
   });
 
+  test('keeps a half-written reply when the app is killed', async () => {
+    const { platform, contribution } = await launchOnContribution('organiser');
+    await pressButton('Reply as organiser');
+    await enterText('Your reply', 'We are looking');
+
+    await restartApp(platform, { url: `nabura://contribution/${contribution.id}` });
+    await pressButton('Reply as organiser');
+
+    expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue('We are looking');
+  });
+
   test('keeps the reply when the request fails', async () => {
     const { platform } = await launchOnContribution('organiser');
     await pressButton('Reply as organiser');
@@ -75,6 +87,23 @@ describe('flags', () => {
     await pressButton('Send');
 
     expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+  });
+
+  test('keeps an edit that follows a lost response', async () => {
+    const { platform, ...fixture } = await launchOnContribution();
+    await openFlagForm();
+    await pressControl('radio', 'Spam or advertising');
+    await submitWithLostResponse(platform, 'Send');
+
+    await changeDevice(() => platform.links.emitUrl('nabura://unsent'));
+    await openUnsentItemForm();
+    await enterText('Anything to add?', 'It is an advert.');
+    await pressButton('Send');
+
+    await screen.findByText('Thanks for letting us know');
+    expect(await readFlaggedItems(fixture)).toMatchObject([
+      { reporterCount: 1, notes: ['It is an advert.'] },
+    ]);
   });
 
   test('sends a flag that was queued offline', async () => {

@@ -11,6 +11,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
+import { openUnsentItemForm, submitWithLostResponse } from '../support/creationSteps';
 
 const ZONE = buildZone();
 const CORNERS = ZONE.coordinates[0].slice(0, -1).map(([lng, lat]) => ({ lat, lng }));
@@ -45,7 +46,7 @@ async function openProjectTool(name) {
   const url = `nabura://project/${project.id}/manage`;
   await launchApp(environment.platform, { account: organiser, url });
   await pressButton(name);
-  return environment;
+  return { ...environment, url };
 }
 
 describe('a new project', () => {
@@ -86,10 +87,8 @@ describe('a new project', () => {
     await changeDevice(() => platform.network.setOnline(false));
     await pressButton('Create project');
     await screen.findByText('Waiting to send');
-    await changeDevice(() => platform.links.emitUrl('nabura://unsent'));
 
-    await pressButton('More options');
-    await pressButton('Edit');
+    await openUnsentItemForm();
     await enterText('Project name', 'Calm streets');
     await changeDevice(() => platform.network.setOnline(true));
     await pressButton('Create project');
@@ -97,6 +96,30 @@ describe('a new project', () => {
     await waitFor(() =>
       expect(server.tables.projects).toMatchObject([{ title: 'Calm streets', zone: ZONE }]),
     );
+  });
+
+  test('keeps an edit that follows a lost response', async () => {
+    const { server, platform } = await fillForm();
+    await submitWithLostResponse(platform, 'Create project');
+
+    await openUnsentItemForm();
+    await enterText('Project name', 'Calm streets');
+    await pressButton('Create project');
+
+    await waitFor(() => expect(server.tables.projects).toMatchObject([{ title: 'Calm streets' }]));
+  });
+
+  test('stays published when its unsent edit arrives later', async () => {
+    const { server, platform } = await fillForm();
+    await submitWithLostResponse(platform, 'Create project');
+    await openUnsentItemForm();
+    await enterText('Project name', 'Calm streets');
+    server.tables.projects[0].status = 'active';
+
+    await pressButton('Create project');
+
+    await waitFor(() => expect(server.tables.projects[0].title).toBe('Calm streets'));
+    expect(server.tables.projects[0].status).toBe('active');
   });
 
   test('keeps its input when the app is killed', async () => {
@@ -129,6 +152,16 @@ test('"Edit project" saves the title', async () => {
 
   await screen.findByText('Changes saved');
   expect(server.tables.projects[0].title).toBe('Blue Canal Street');
+});
+
+test('"Edit project" keeps its input when the app is killed', async () => {
+  const { platform, url } = await openProjectTool('Edit project');
+  await enterText('Project name', 'Blue Canal Street');
+
+  await restartApp(platform, { url });
+  await pressButton('Edit project');
+
+  expect(await screen.findByLabelText('Project name')).toHaveDisplayValue('Blue Canal Street');
 });
 
 test('closing a project removes the tools that change it', async () => {
@@ -200,6 +233,42 @@ describe('the zone editor', () => {
     await pressButton(/km²$/);
 
     expect(getDrawnZone()).toEqual(geometry);
+  });
+
+  test('returns from the list of areas to the map on Close', async () => {
+    const { platform } = await openEditor();
+    const features = [ZONE, buildRoundZone(30)].map(geometry => ({
+      type: 'Feature',
+      properties: {},
+      geometry,
+    }));
+    await importFile(platform, { type: 'FeatureCollection', features });
+    await screen.findByText('Area 2');
+
+    await pressButton('Close');
+
+    expect(getDrawnZone()).toEqual(ZONE);
+  });
+
+  test('keeps an unsaved corner when the app is killed', async () => {
+    const { platform, url } = await openEditor();
+    await fireMapEvent('press', { lat: 52.09, lng: 5.14 });
+
+    await restartApp(platform, { url });
+    await pressButton('Edit zone');
+
+    await waitFor(() => expect(listMarkers()).toHaveLength(5));
+  });
+
+  test('forgets a discarded corner', async () => {
+    await openEditor();
+    await fireMapEvent('press', { lat: 52.09, lng: 5.14 });
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await pressButton('Edit zone');
+
+    await waitFor(() => expect(getDrawnZone()).toEqual(ZONE));
   });
 
   test('ignores a tap while the corners are too many to show', async () => {

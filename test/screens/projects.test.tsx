@@ -15,6 +15,12 @@ import { createResident } from '../factories/users';
 import { changeDevice, launchApp, restartApp } from '../support/app';
 import { startEnvironment } from '../support/environment';
 import { enterText, pressButton, pressControl, toggleSwitch } from '../support/interactions';
+import {
+  buildPeriod,
+  createProjectWithChallenge,
+  createProjectWithEvent,
+} from '../factories/activities';
+import { createQuestionnaire } from '../factories/questionnaires';
 
 const DISTANT_PROJECT = { title: 'Cité Fleurie', zone: buildZone({ lat: 48.8, lng: 2.3 }) };
 
@@ -134,6 +140,7 @@ describe('Project detail', () => {
     const { platform, organiser, url } = await startWithProject();
     await launchApp(platform, { account: organiser, url });
 
+    await pressButton('More options');
     await pressButton('Leave project');
     await pressButton('Leave');
 
@@ -159,6 +166,30 @@ describe('Project detail', () => {
     expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
   });
 
+  test('shows a past event when none is coming up', async () => {
+    const { server, platform } = await startEnvironment();
+    const { project, member, event } = await createProjectWithEvent(
+      server,
+      buildPeriod(server, -DAY_MS),
+    );
+
+    await launchApp(platform, { account: member, url: `nabura://project/${project.id}` });
+
+    expect(await screen.findByText(event.title)).toBeOnTheScreen();
+  });
+
+  test('shows an ended challenge when none is open', async () => {
+    const { server, platform } = await startEnvironment();
+    const { project, member, challenge } = await createProjectWithChallenge(
+      server,
+      buildPeriod(server, -DAY_MS),
+    );
+
+    await launchApp(platform, { account: member, url: `nabura://project/${project.id}` });
+
+    expect(await screen.findByText(challenge.title)).toBeOnTheScreen();
+  });
+
   test('opens offline for a joined project that was never opened', async () => {
     const { platform, project, member } = await startWithProject();
     await launchApp(platform, { account: member, url: 'nabura://projects' });
@@ -169,6 +200,16 @@ describe('Project detail', () => {
 
     expect(await screen.findByText(project.description)).toBeOnTheScreen();
   });
+});
+
+test('"Manage project" leads to the results of a questionnaire', async () => {
+  const { server, platform } = await startEnvironment();
+  const { project, organiser } = await createQuestionnaire(server);
+  await launchApp(platform, { account: organiser, url: `nabura://project/${project.id}/manage` });
+
+  await pressButton(/0.responses/);
+
+  expect(await screen.findByText('No responses yet')).toBeOnTheScreen();
 });
 
 describe('Members', () => {

@@ -5,6 +5,8 @@ import { buildZone, createMember, createProject, PROJECT_CENTER } from '../facto
 import { movePosition } from '../factories/traces';
 import { changeDevice, launchApp, restartApp } from '../support/app';
 import { startEnvironment } from '../support/environment';
+import { createResident } from '../factories/users';
+import { pressButton } from '../support/interactions';
 
 const ZONE_WITH_HOLE = {
   type: 'Polygon',
@@ -54,6 +56,28 @@ test('remembers the alert across a restart until the next day', async () => {
   await moveDevice(platform, OUTSIDE, INSIDE);
   expect(platform.notifications.shown).toHaveLength(2);
 });
+
+test.each([
+  ['outside', OUTSIDE, 1],
+  ['inside', INSIDE, 0],
+])(
+  'counts the alerts in the zone after joining from %s',
+  async (_side, position, expectedCount) => {
+    const { server, platform } = await startEnvironment();
+    const { project } = await createProject(server, { zone: ZONE_WITH_HOLE });
+    platform.location.position = position;
+    platform.notifications.permission.status = 'granted';
+    await launchApp(platform, { account: await createResident(server), url: 'nabura://projects' });
+    await pressButton(project.title);
+    await pressButton('Join');
+    await pressButton('Back');
+    await screen.findByText('Your projects');
+
+    await moveDevice(platform, movePosition(INSIDE, 50));
+
+    expect(platform.notifications.shown).toHaveLength(expectedCount);
+  },
+);
 
 test.each([
   ['in a hole of the zone', IN_HOLE],

@@ -51,14 +51,25 @@ export const PROJECT_PATHS: PathConfigMap<ProjectRoutes> = {
   PersonProfile: 'person/:userId',
 };
 
+/** From iOS 26 a swipe anywhere goes back by default, which competes with dragging a corner. */
+const ZONE_EDITOR_OPTIONS = { fullScreenGestureEnabled: false };
+
 export const projectScreens = (
   <>
     <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
     <Stack.Screen name="ProjectTools" component={ProjectToolsScreen} />
     <Stack.Screen name="CreateProject" component={CreateProjectScreen} options={FORM_OPTIONS} />
-    <Stack.Screen name="CreateProjectZone" component={CreateProjectZoneScreen} />
+    <Stack.Screen
+      name="CreateProjectZone"
+      component={CreateProjectZoneScreen}
+      options={ZONE_EDITOR_OPTIONS}
+    />
     <Stack.Screen name="EditProject" component={EditProjectScreen} options={FORM_OPTIONS} />
-    <Stack.Screen name="EditProjectZone" component={EditProjectZoneScreen} options={FORM_OPTIONS} />
+    <Stack.Screen
+      name="EditProjectZone"
+      component={EditProjectZoneScreen}
+      options={{ ...FORM_OPTIONS, ...ZONE_EDITOR_OPTIONS }}
+    />
     <Stack.Screen name="MemberList" component={MemberListScreen} />
     <Stack.Screen name="ProjectLink" component={ProjectLinkScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />

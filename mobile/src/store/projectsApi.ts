@@ -18,6 +18,9 @@ export const PROJECT_DEPENDENT_TAGS = [
   'Questionnaire',
 ] as const;
 
+/** The server makes it a draft. Without `status`, a late edit cannot undo its publication. */
+export type NewProject = Omit<ProjectInput, 'status'>;
+
 export const projectsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listJoinedProjects: build.query<Project[], void>({
@@ -42,7 +45,7 @@ export const projectsApi = baseApi.injectEndpoints({
       providesTags: ['Project'],
     }),
 
-    createProject: build.mutation<Project, ProjectInput>({
+    createProject: build.mutation<Project, NewProject>({
       query: data => ({ method: 'POST', url: '/projects', data, timeout: UPLOAD_TIMEOUT_MS }),
       invalidatesTags: project => (project ? ['Project', 'Map'] : []),
     }),

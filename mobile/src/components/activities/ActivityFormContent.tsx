@@ -5,6 +5,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Banner } from '../common/Banner';
 import { PillButton } from '../common/PillButton';
 import { FormContent } from '../layout/FormContent';
+import { RestoredDraftBanner } from '../forms/RestoredDraftBanner';
 
 interface ActivityFormContentProps extends PropsWithChildren {
   isPublished: boolean;
@@ -20,7 +21,7 @@ export function ActivityFormContent({
   onSubmit,
   children,
 }: ActivityFormContentProps) {
-  const { t } = useTranslation(['events', 'common', 'contributions']);
+  const { t } = useTranslation(['events', 'common']);
   const [submitForm, isSubmitting] = useAsyncAction(onSubmit);
   const label = t(isPublished ? 'common:actions.save' : 'form.publish');
 
@@ -28,9 +29,7 @@ export function ActivityFormContent({
     <FormContent
       footer={<PillButton label={label} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      {isRestored && (
-        <Banner icon="document-text-outline" title={t('contributions:form.draftRestored')} />
-      )}
+      {isRestored && <RestoredDraftBanner />}
       {children}
       {isPublished && <Banner icon="notifications-outline" title={t('form.changeNotice')} />}
     </FormContent>

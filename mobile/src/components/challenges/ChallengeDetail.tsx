@@ -16,16 +16,15 @@ import { spacing } from '../../styles/tokens';
 import { OrganisingProjectRow } from '../activities/OrganisingProjectRow';
 import { ProjectAccessBanner } from '../activities/ProjectAccessBanner';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollContent } from '../layout/ScrollContent';
-import { useSheets } from '../sheets/SheetProvider';
 import { ChallengeEmblem } from './ChallengeEmblem';
 import { ChallengeFooter } from './ChallengeFooter';
 import { ChallengeGroupSection } from './ChallengeGroupSection';
 import { ChallengeProgressCard } from './ChallengeProgressCard';
+import { MenuButton } from '../common/MenuButton';
 
 interface ChallengeDetailProps {
   challenge: Challenge;
@@ -33,9 +32,8 @@ interface ChallengeDetailProps {
 }
 
 export function ChallengeDetail({ challenge: fetchedChallenge, onRefresh }: ChallengeDetailProps) {
-  const { t } = useTranslation(['challenges', 'common']);
+  const { t } = useTranslation('challenges');
   const { clock } = usePlatform();
-  const { showMenu } = useSheets();
   const { formatDate, formatTime } = useFormatters();
   const { isParticipating } = useParticipation(fetchedChallenge);
   const challenge = applyParticipation(fetchedChallenge, isParticipating);
@@ -50,14 +48,7 @@ export function ChallengeDetail({ challenge: fetchedChallenge, onRefresh }: Chal
   return (
     <>
       <ScreenHeader title={t('detailTitle')}>
-        {actions.some(Boolean) && (
-          <IconButton
-            variant="plain"
-            icon="ellipsis-horizontal"
-            label={t('common:actions.more')}
-            onPress={() => showMenu({ actions })}
-          />
-        )}
+        <MenuButton actions={actions} />
       </ScreenHeader>
 
       <ScrollContent refreshControl={refreshControl}>

@@ -24,6 +24,7 @@ import {
   createEmptyChallengeValues,
   toChallengeFormValues,
 } from './challengeFormValues';
+import { useState } from 'react';
 
 interface ChallengeFormProps {
   projectId: string;
@@ -34,7 +35,8 @@ interface ChallengeFormProps {
 
 export function ChallengeForm({ projectId, challenge, isPublished }: ChallengeFormProps) {
   const { t } = useTranslation(['challenges', 'events']);
-  const nowMs = usePlatform().clock.getTimeMs();
+  const { clock, random } = usePlatform();
+  const [newId] = useState(random.createUuid);
   const [updateChallenge] = useUpdateChallengeMutation();
 
   const { form, isRestored, submitForm } = useActivityForm({
@@ -42,7 +44,9 @@ export function ChallengeForm({ projectId, challenge, isPublished }: ChallengeFo
     projectId,
     activityId: challenge?.id,
     isPublished,
-    initialValues: challenge ? toChallengeFormValues(challenge) : createEmptyChallengeValues(nowMs),
+    initialValues: challenge
+      ? toChallengeFormValues(challenge)
+      : createEmptyChallengeValues(newId, projectId, clock.getTimeMs()),
     resolver: useSchemaResolver(challengeFormSchema, {
       target: t('form.targetError', { limit: CHALLENGE_MAX_TARGET }),
     }),

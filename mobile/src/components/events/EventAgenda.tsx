@@ -9,7 +9,6 @@ import { useListEventsInfiniteQuery } from '../../store/eventsApi';
 import type { EventListSource } from '../../store/eventsApi';
 import { eventKind } from '../../store/outbox/activityKinds';
 import { listPagedItems } from '../../store/paging';
-import { EVENT_APPEARANCE } from '../activities/activityAppearances';
 import { CardStack } from '../activities/CardStack';
 import { Section } from '../common/Section';
 import { PagedList } from '../layout/PagedList';
@@ -27,7 +26,7 @@ export function EventAgenda({ source, emptyView }: EventAgendaProps) {
   const query = useListEventsInfiniteQuery(source);
   const events = listPagedItems(query.currentData);
   const projectId = source.scope === 'project' ? source.projectId : undefined;
-  const unsentCards = useUnsentCards(eventKind, projectId, EVENT_APPEARANCE);
+  const unsentCards = useUnsentCards(eventKind, projectId);
   useProjectSubscription(events.map(event => event.projectId));
 
   function renderEvent({ item, index }: { item: EventSummary; index: number }) {

@@ -1,11 +1,10 @@
 import { isEventOpen } from '@nabura/domain/events';
 import type { ProjectEvent } from '@nabura/domain/events';
-import { canEditProject, canReactInProject } from '@nabura/domain/permissions';
+import { canReactInProject } from '@nabura/domain/permissions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
-import { useEventMenu } from '../../hooks/events/useEventMenu';
 import { useOptimisticEvent } from '../../hooks/events/useRsvp';
 import { useHeroScroll } from '../../hooks/useHeroScroll';
 import { useProjectSubscription } from '../../hooks/useRealtime';
@@ -16,16 +15,19 @@ import { ProjectAccessBanner } from '../activities/ProjectAccessBanner';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Banner } from '../common/Banner';
-import { IconButton } from '../common/IconButton';
 import { FloatingHeader } from '../layout/FloatingHeader';
 import { ScrollContent } from '../layout/ScrollContent';
 import { OfflineBanner } from '../states/OfflineBanner';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { AttendeeSection } from './AttendeeSection';
 import { EventFacts } from './EventFacts';
-import { EVENT_MAP_HEIGHT, EventMap } from './EventMap';
 import { EventStatusBadge } from './EventStatusBadge';
 import { RsvpFooter } from './RsvpFooter';
+import { PinMap } from '../map/PinMap';
+import { MenuButton } from '../common/MenuButton';
+import { useEventActions } from '../../hooks/events/useEventActions';
+
+const MAP_HEIGHT = 220;
 
 interface EventDetailProps {
   event: ProjectEvent;
@@ -33,18 +35,22 @@ interface EventDetailProps {
 }
 
 export function EventDetail({ event: fetchedEvent, onRefresh }: EventDetailProps) {
-  const { t } = useTranslation(['events', 'common']);
+  const { t } = useTranslation('events');
   const event = useOptimisticEvent(fetchedEvent);
   const isOpen = isEventOpen(event, usePlatform().clock.getTimeMs());
-  const { isPastHero, handleScroll } = useHeroScroll(EVENT_MAP_HEIGHT);
+  const { isPastHero, handleScroll } = useHeroScroll(MAP_HEIGHT);
   const refreshControl = useRefreshControl(onRefresh);
-  const openMenu = useEventMenu(event);
+  const actions = useEventActions(event);
   useProjectSubscription([event.projectId]);
 
   return (
     <>
       <ScrollContent
-        hero={<EventMap event={event} />}
+        hero={
+          <View style={styles.map}>
+            <PinMap position={event} pin={EVENT_APPEARANCE} />
+          </View>
+        }
         refreshControl={refreshControl}
         onScroll={handleScroll}
       >
@@ -74,19 +80,13 @@ export function EventDetail({ event: fetchedEvent, onRefresh }: EventDetailProps
       {isOpen && canReactInProject(event.projectAccess) && <RsvpFooter event={event} />}
 
       <FloatingHeader isOpaque={isPastHero} title={event.title}>
-        {canEditProject(event.projectAccess) && (
-          <IconButton
-            variant="floating"
-            icon="ellipsis-horizontal"
-            label={t('common:actions.more')}
-            onPress={openMenu}
-          />
-        )}
+        <MenuButton variant="floating" actions={actions} />
       </FloatingHeader>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  map: { height: MAP_HEIGHT },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -1,25 +1,23 @@
 import type { ProjectEvent } from '@nabura/domain/events';
-import { measureDistanceM } from '@nabura/domain/geometry';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePosition } from '../../hooks/useLocation';
 import { spacing } from '../../styles/tokens';
 import { OrganisingProjectRow } from '../activities/OrganisingProjectRow';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { EventDateTile } from './EventDateTile';
 import { capitalizeDate, formatEventTimes } from './eventTimes';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 
 /** When, where and by whom. */
 export function EventFacts({ event }: { event: ProjectEvent }) {
   const { t } = useTranslation('events');
   const formatters = useFormatters();
-  const position = usePosition();
+  const distance = useDistanceLabel(event);
 
   const date = formatters.formatDate(event.startsAt, { weekday: 'long', month: 'long' });
-  const distance = position && formatters.formatDistance(measureDistanceM(position, event));
 
   return (
     <View style={styles.facts}>

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
 import { useActivityForm } from '../../hooks/activities/useActivityForm';
-import { useJoinedProjects } from '../../hooks/useJoinedProjects';
+import { useJoinedProject } from '../../hooks/useJoinedProjects';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import { useUpdateEventMutation } from '../../store/eventsApi';
 import { eventKind } from '../../store/outbox/activityKinds';
@@ -19,6 +19,7 @@ import { PeriodFields } from '../activities/PeriodFields';
 import { FormTextField } from '../forms/FormTextField';
 import { LocationField } from '../map/LocationField';
 import { createEmptyEventValues, eventFormSchema, toEventFormValues } from './eventFormValues';
+import { useState } from 'react';
 
 interface EventFormProps {
   projectId: string;
@@ -29,8 +30,9 @@ interface EventFormProps {
 
 export function EventForm({ projectId, event, isPublished }: EventFormProps) {
   const { t } = useTranslation(['events', 'common']);
-  const nowMs = usePlatform().clock.getTimeMs();
-  const zone = useJoinedProjects()?.find(project => project.id === projectId)?.zone;
+  const { clock, random } = usePlatform();
+  const [newId] = useState(random.createUuid);
+  const zone = useJoinedProject(projectId)?.zone;
   const [updateEvent] = useUpdateEventMutation();
 
   const { form, isRestored, submitForm } = useActivityForm({
@@ -38,7 +40,9 @@ export function EventForm({ projectId, event, isPublished }: EventFormProps) {
     projectId,
     activityId: event?.id,
     isPublished,
-    initialValues: event ? toEventFormValues(event) : createEmptyEventValues(nowMs),
+    initialValues: event
+      ? toEventFormValues(event)
+      : createEmptyEventValues(newId, projectId, clock.getTimeMs()),
     resolver: useSchemaResolver(eventFormSchema, { position: t('form.pinRequired') }),
     sendUpdate: input => updateEvent(input).unwrap(),
     getDetailTarget: eventId => ({ name: 'EventDetail', params: { eventId } }),

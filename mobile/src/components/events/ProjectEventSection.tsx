@@ -6,16 +6,22 @@ import { useUnsentCards } from '../../hooks/activities/useUnsentCards';
 import { useListEventsInfiniteQuery } from '../../store/eventsApi';
 import { eventKind } from '../../store/outbox/activityKinds';
 import { listPagedItems } from '../../store/paging';
-import { EVENT_APPEARANCE } from '../activities/activityAppearances';
 import { ActivitySection } from '../activities/ActivitySection';
 import { EventCard } from './EventCard';
+import { skipToken } from '@reduxjs/toolkit/query';
 
+/** Shows the next events, or else the latest past ones. */
 export function ProjectEventSection({ project: { id: projectId } }: { project: Project }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
-  const query = useListEventsInfiniteQuery({ scope: 'project', timeframe: 'upcoming', projectId });
-  const events = listPagedItems(query.currentData);
-  const unsentCards = useUnsentCards(eventKind, projectId, EVENT_APPEARANCE);
+  const source = { scope: 'project', projectId } as const;
+  const upcomingData = useListEventsInfiniteQuery({ ...source, timeframe: 'upcoming' }).currentData;
+  const showsPastEvents = !!upcomingData && listPagedItems(upcomingData).length === 0;
+  const pastData = useListEventsInfiniteQuery(
+    showsPastEvents ? { ...source, timeframe: 'past' } : skipToken,
+  ).currentData;
+  const events = listPagedItems(showsPastEvents ? pastData : upcomingData);
+  const unsentCards = useUnsentCards(eventKind, projectId);
 
   return (
     <ActivitySection

@@ -4,12 +4,10 @@ import {
   REVIEW_STATUSES,
   reviewInputSchema,
 } from '@nabura/domain/reviews';
-import { useNavigation } from '@react-navigation/native';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePersonName } from '../../hooks/usePersonName';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import { joinFacts } from '../../i18n/formatters';
@@ -25,22 +23,25 @@ import { ReviewTimeline } from '../contributions/ReviewTimeline';
 import { Field } from '../forms/Field';
 import { FormTextField } from '../forms/FormTextField';
 import { FormContent } from '../layout/FormContent';
+import { RestoredDraftBanner } from '../forms/RestoredDraftBanner';
+import { useRestorableForm } from '../../hooks/useRestorableForm';
 
 export function ReviewForm({ contribution }: { contribution: Contribution }) {
   const { id, type, title, author, likeCount, reviews } = contribution;
   const { t } = useTranslation(['moderation', 'contributions']);
-  const navigation = useNavigation();
   const { showToast } = useToast();
   const authorName = usePersonName(author);
   const [reviewContribution] = useReviewContributionMutation();
   const isOpen = contribution.reviewStatus === 'open';
 
-  const { control, handleSubmit, formState } = useForm({
+  const { form, isRestored, closeForm } = useRestorableForm({
+    collectionName: 'reviewDrafts',
+    draftId: id,
     resolver: useSchemaResolver(reviewInputSchema),
-    defaultValues: { reviewStatus: isOpen ? 'under_review' : contribution.reviewStatus, reply: '' },
+    initialValues: { reviewStatus: isOpen ? 'under_review' : contribution.reviewStatus, reply: '' },
   });
+  const { control, handleSubmit } = form;
   const statusField = useController({ control, name: 'reviewStatus' }).field;
-  const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
   const statusOptions = REVIEW_STATUSES.filter(value => value !== 'open' || !isOpen).map(value => ({
     value,
@@ -53,8 +54,7 @@ export function ReviewForm({ contribution }: { contribution: Contribution }) {
       await reviewContribution({ id, ...input }).unwrap();
 
       showToast(t('review.published'));
-      allowRemoval();
-      navigation.goBack();
+      await closeForm();
     }),
   );
 
@@ -64,6 +64,7 @@ export function ReviewForm({ contribution }: { contribution: Contribution }) {
         <PillButton label={t('review.publish')} isLoading={isPublishing} onPress={publishReview} />
       }
     >
+      {isRestored && <RestoredDraftBanner />}
       <ListCard
         leading={<IconTile {...CONTRIBUTION_APPEARANCES[type]} />}
         title={title}

@@ -4,7 +4,8 @@ import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { projectKind } from '../../store/outbox/projectKinds';
 import { Section } from '../common/Section';
-import { ProjectCard, UnsentProjectCard } from './ProjectCard';
+import { ProjectCard } from './ProjectCard';
+import { OutboxItemCard } from '../outbox/OutboxItemCard';
 
 /** Unsent projects come first and closed projects last. */
 export function JoinedProjectSection() {
@@ -24,7 +25,7 @@ export function JoinedProjectSection() {
   return (
     <Section title={t('list.joined')}>
       {unsentItems.map(item => (
-        <UnsentProjectCard key={item.id} item={item} />
+        <OutboxItemCard key={item.id} item={item} />
       ))}
       {[...openProjects, ...closedProjects].map(project => (
         <ProjectCard key={project.id} project={project} isInJoinedList />

@@ -18,7 +18,7 @@ export function ProjectActions({ project }: { project: Project }) {
   const navigation = useNavigation();
   const confirmMembership = useConfirmMembership();
   const [sendJoinRequest] = useJoinProjectMutation();
-  const [changeStatus] = useChangeProjectStatus(project);
+  const [changeStatus, isChangingStatus] = useChangeProjectStatus(project);
   const projectId = project.id;
 
   const [joinProject, isJoining] = useAsyncAction(async () => {
@@ -58,6 +58,7 @@ export function ProjectActions({ project }: { project: Project }) {
         />
         <PillButton
           label={t('statusChanges.active.confirm')}
+          isLoading={isChangingStatus}
           onPress={() => changeStatus('active')}
         />
       </>

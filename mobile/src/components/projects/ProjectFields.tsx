@@ -1,5 +1,4 @@
 import { PROJECT_DESCRIPTION_MAX_LENGTH, PROJECT_TITLE_MAX_LENGTH } from '@nabura/domain/projects';
-import type { ProjectDetails } from '@nabura/domain/projects';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
@@ -8,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { FormTextField } from '../forms/FormTextField';
 import { SwitchRow } from '../forms/SwitchRow';
+import type { ProjectFormValues } from './projectFormValues';
 
 interface ProjectFieldsProps {
-  control: Control<ProjectDetails>;
+  control: Control<ProjectFormValues>;
   zoneField?: ReactNode;
 }
 

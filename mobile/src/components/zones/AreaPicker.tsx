@@ -16,6 +16,7 @@ import { Footer } from '../layout/Footer';
 import { ItemList } from '../layout/ItemList';
 import { EmptyView } from '../states/EmptyView';
 import { ZoneTile } from './ZoneTile';
+import { usePreventRemove } from '@react-navigation/native';
 
 interface AreaPickerProps {
   areas: BoundaryArea[];
@@ -38,6 +39,9 @@ export function AreaPicker({ areas, onSelect, onCancel }: AreaPickerProps) {
   const { t } = useTranslation(['projects', 'common']);
   const language = useLanguage();
   const [typedText, setTypedText] = useState('');
+
+  // Back returns to the map instead of closing the editor.
+  usePreventRemove(true, onCancel);
 
   const sortedAreas = useMemo(() => {
     const collator = new Intl.Collator(language, { numeric: true });

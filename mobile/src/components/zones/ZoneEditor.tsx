@@ -1,21 +1,23 @@
 import type { BoundaryArea } from '@nabura/domain/boundaryFiles';
 import type { Zone } from '@nabura/domain/zones';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMapCamera } from '../../hooks/useMapCamera';
-import { useOutlineEditor } from '../../hooks/zones/useOutlineEditor';
 import { usePickBoundaryFile } from '../../hooks/zones/usePickBoundaryFile';
 import { PillButton } from '../common/PillButton';
 import { Footer } from '../layout/Footer';
 import { createZoneCamera } from '../map/mapCameras';
 import { AreaPicker } from './AreaPicker';
 import { OUTLINE_MAP_PADDING, OutlineMap } from './OutlineMap';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useOutlineDraft } from '../../hooks/zones/useOutlineDraft';
 
 interface ZoneEditorProps {
+  /** Identifies the stored copy of an unfinished outline. */
+  draftId: string;
   initialZone: Zone | undefined;
   saveLabel: string;
   /** The screen closes when the promise resolves. */
@@ -23,14 +25,16 @@ interface ZoneEditorProps {
 }
 
 /** The body of a screen on which the user draws, adjusts or imports a zone. */
-export function ZoneEditor({ initialZone, saveLabel, onSave }: ZoneEditorProps) {
+export function ZoneEditor({ draftId, initialZone, saveLabel, onSave }: ZoneEditorProps) {
   const { t } = useTranslation(['projects', 'common']);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const camera = useMapCamera();
-  const editor = useOutlineEditor(initialZone);
+  const { editor, removeDraft } = useOutlineDraft(draftId, initialZone);
   const pickBoundaryFile = usePickBoundaryFile();
-  const { allowRemoval } = useDiscardGuard(editor.hasChanges);
   const [selectableAreas, setSelectableAreas] = useState<BoundaryArea[]>([]);
+  const isPickingArea = selectableAreas.length > 0;
+  const [discardDraft] = useAsyncAction(removeDraft);
+  const { allowRemoval } = useDiscardGuard(editor.hasChanges && !isPickingArea, discardDraft);
   const { selectedPath } = editor;
   const validZone = editor.violation ? null : editor.zone;
 
@@ -54,10 +58,11 @@ export function ZoneEditor({ initialZone, saveLabel, onSave }: ZoneEditorProps) 
       await onSave(validZone);
     }
     allowRemoval();
-    navigation.goBack();
+    closeScreen();
+    await removeDraft();
   });
 
-  if (selectableAreas.length > 0) {
+  if (isPickingArea) {
     return (
       <AreaPicker
         areas={selectableAreas}

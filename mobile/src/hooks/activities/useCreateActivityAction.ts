@@ -2,7 +2,7 @@ import { canEditProject } from '@nabura/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
 
 import type { LabelledAction } from '../../components/common/TextLink';
-import { useJoinedProjects } from '../useJoinedProjects';
+import { useJoinedProject } from '../useJoinedProjects';
 
 /** Returns the action that opens an empty form, or undefined unless the user organises the project. */
 export function useCreateActivityAction(
@@ -11,7 +11,7 @@ export function useCreateActivityAction(
   label: string,
 ): LabelledAction | undefined {
   const navigation = useNavigation();
-  const project = useJoinedProjects()?.find(({ id }) => id === projectId);
+  const project = useJoinedProject(projectId);
   if (!project || !canEditProject(project)) {
     return undefined;
   }

@@ -8,11 +8,13 @@ import { useSheets } from '../../components/sheets/SheetProvider';
 import { useDeleteChallengeMutation } from '../../store/challengesApi';
 import { useAsyncAction } from '../useAsyncAction';
 import { useParticipation } from './useParticipation';
+import { useCloseScreen } from '../useCloseScreen';
 
 /** Returns the entries of the challenge's menu. */
 export function useChallengeActions(challenge: Challenge): Menu['actions'] {
   const { t } = useTranslation('challenges');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { askConfirmation } = useSheets();
   const { isParticipating, setParticipation } = useParticipation(challenge);
   const [sendDeletion] = useDeleteChallengeMutation();
@@ -30,7 +32,7 @@ export function useChallengeActions(challenge: Challenge): Menu['actions'] {
     });
     if (isConfirmed) {
       await sendDeletion(challengeId).unwrap();
-      navigation.goBack();
+      closeScreen();
     }
   });
 

@@ -1,74 +1,47 @@
-import { projectDetailsSchema } from '@nabura/domain/projects';
-import type { ProjectDetails } from '@nabura/domain/projects';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
+import {
+  createEmptyProjectValues,
+  projectFormSchema,
+  toProjectFormValues,
+} from '../../components/projects/projectFormValues';
 import { usePlatform } from '../../context/PlatformContext';
-import type { CollectionDefinition } from '../../offline/recordStorage';
+import type { RouteTarget } from '../../navigation/routeTypes';
 import { projectKind } from '../../store/outbox/projectKinds';
 import { useAsyncAction } from '../useAsyncAction';
-import { useDiscardGuard } from '../useDiscardGuard';
-import { useFormDraft } from '../useFormDraft';
-import { useEnqueue, useOutboxHold, useOutboxItem } from '../useOutbox';
+import { useOutboxItem } from '../useOutbox';
+import { useRestorableForm } from '../useRestorableForm';
 import { useSchemaResolver } from '../useSchemaResolver';
-import { useCollection } from '../useStoredRecords';
-import { useSubmitToOutbox } from '../useSubmitToOutbox';
-import { NEW_PROJECT_DRAFT_ID, useProjectFormZone } from './useProjectFormZone';
+import { useSubmitCreation } from '../useSubmitCreation';
+import { useProjectFormZone } from './useProjectFormZone';
 
-const EMPTY_DETAILS: ProjectDetails = { title: '', description: '', isProfessional: false };
+/** The form of a new or unsent project. */
+export function useCreateProjectForm(unsentItemId: string | undefined) {
+  const [newId] = useState(usePlatform().random.createUuid);
+  const unsentProject = useOutboxItem(projectKind, unsentItemId)?.payload.input;
+  const { draftId, zone, isZoneChanged, removeZone } = useProjectFormZone(unsentItemId);
 
-const DETAILS_COLLECTION: CollectionDefinition<ProjectDetails> = {
-  name: 'projectFormDetails',
-  isKeptAfterSignOut: true,
-};
-
-/** The form of a new or unsent project. Its input survives a killed app. */
-export function useCreateProjectForm(unsentProjectId: string | undefined) {
-  const navigation = useNavigation();
-  const { random } = usePlatform();
-  const enqueueProject = useEnqueue(projectKind);
-  const submitProject = useSubmitToOutbox(projectKind);
-  const [id] = useState(() => unsentProjectId ?? random.createUuid());
-  const draftId = unsentProjectId ?? NEW_PROJECT_DRAFT_ID;
-  const drafts = useCollection(DETAILS_COLLECTION);
-  const [restoredDetails] = useState(() => drafts.getRecord(draftId));
-  const { title, description, isProfessional } =
-    useOutboxItem(projectKind, unsentProjectId)?.payload ?? EMPTY_DETAILS;
-  const { zone, isZoneChanged, removeZone } = useProjectFormZone(unsentProjectId);
-  useOutboxHold(draftId);
-
-  const form = useForm({
-    resolver: useSchemaResolver(projectDetailsSchema),
-    defaultValues: restoredDetails ?? { title, description, isProfessional },
+  const { form, isRestored, closeForm } = useRestorableForm({
+    collectionName: 'projectDrafts',
+    draftId,
+    initialValues: unsentProject
+      ? toProjectFormValues(unsentProject)
+      : createEmptyProjectValues(newId),
+    resolver: useSchemaResolver(projectFormSchema),
+    externalDraft: { hasChanges: isZoneChanged, removeDraft: removeZone },
   });
-  const areDetailsChanged = form.formState.isDirty || restoredDetails !== undefined;
-  const { removeDraft } = useFormDraft(form, drafts, draftId, areDetailsChanged);
-
-  const [removeStoredInput] = useAsyncAction(() => Promise.all([removeDraft(), removeZone()]));
-  const { allowRemoval } = useDiscardGuard(areDetailsChanged || isZoneChanged, removeStoredInput);
+  const submitCreation = useSubmitCreation(projectKind, { unsentItemId, isRestored });
 
   const [createProject, isCreating] = useAsyncAction(
-    form.handleSubmit(async details => {
-      if (!zone) {
-        return;
+    form.handleSubmit(async values => {
+      if (zone) {
+        const isStored = await submitCreation({ ...values, zone });
+        const detail: RouteTarget = { name: 'ProjectDetail', params: { projectId: values.id } };
+        await closeForm(isStored ? detail : undefined);
       }
-
-      const payload = { ...details, id, zone, status: 'draft' } as const;
-      // An unsent project is held until the form closes, so there is no attempt to wait for.
-      const saveProject = unsentProjectId ? enqueueProject : submitProject;
-      const outcome = await saveProject({ id, title: details.title, payload });
-
-      allowRemoval();
-      if (outcome === 'sent') {
-        navigation.dispatch(StackActions.replace('ProjectDetail', { projectId: id }));
-      } else {
-        navigation.goBack();
-      }
-      removeStoredInput();
     }),
   );
 
   const isZoneMissing = form.formState.isSubmitted && !zone;
-  return { control: form.control, zone, isZoneMissing, createProject, isCreating };
+  return { control: form.control, zone, isZoneMissing, isRestored, createProject, isCreating };
 }

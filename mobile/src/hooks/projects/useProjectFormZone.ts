@@ -4,8 +4,9 @@ import type { CollectionDefinition } from '../../offline/recordStorage';
 import { projectKind } from '../../store/outbox/projectKinds';
 import { useOutboxItem } from '../useOutbox';
 import { useCollection, useStoredRecord } from '../useStoredRecords';
+import { OUTLINE_DRAFT_COLLECTION } from '../zones/useOutlineDraft';
 
-export const NEW_PROJECT_DRAFT_ID = 'new';
+const NEW_PROJECT_DRAFT_ID = 'new';
 
 /** Separate from the form's other values, so that typing does not store a large zone again. */
 const ZONE_COLLECTION: CollectionDefinition<Zone> = {
@@ -18,12 +19,15 @@ export function useProjectFormZone(unsentProjectId: string | undefined) {
   const draftId = unsentProjectId ?? NEW_PROJECT_DRAFT_ID;
   const collection = useCollection(ZONE_COLLECTION);
   const storedZone = useStoredRecord(ZONE_COLLECTION, draftId);
-  const unsentZone = useOutboxItem(projectKind, unsentProjectId)?.payload.zone;
+  const outlineDrafts = useCollection(OUTLINE_DRAFT_COLLECTION);
+  const unsentZone = useOutboxItem(projectKind, unsentProjectId)?.payload.input.zone;
 
   return {
+    draftId,
     zone: storedZone ?? unsentZone,
     isZoneChanged: storedZone !== undefined,
     storeZone: (zone: Zone) => collection.putRecord(draftId, zone),
-    removeZone: () => collection.removeRecord(draftId),
+    removeZone: () =>
+      Promise.all([collection.removeRecord(draftId), outlineDrafts.removeRecord(draftId)]),
   };
 }

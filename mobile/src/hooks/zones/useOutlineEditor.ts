@@ -24,12 +24,20 @@ interface Revision {
 
 export type OutlineEditor = ReturnType<typeof useOutlineEditor>;
 
-export function useOutlineEditor(initialZone: Zone | undefined) {
-  const [revision, setRevision] = useState<Revision>(() => ({
-    outline: initialZone ? convertToOutline(initialZone) : [],
-    isDrawing: false,
-    previous: null,
-  }));
+function createInitialRevision(zone: Zone | undefined, restoredOutline?: Outline): Revision {
+  const outline = zone ? convertToOutline(zone) : [];
+  const savedRevision = { outline, isDrawing: false, previous: null };
+
+  return restoredOutline
+    ? { outline: restoredOutline, isDrawing: false, previous: savedRevision }
+    : savedRevision;
+}
+
+/** `restoredOutline` counts as a first change to `initialZone`, which the user can undo. */
+export function useOutlineEditor(initialZone: Zone | undefined, restoredOutline?: Outline) {
+  const [revision, setRevision] = useState(() =>
+    createInitialRevision(initialZone, restoredOutline),
+  );
   const [selectedPath, setSelectedPath] = useState<CornerPath | null>(null);
 
   const { outline } = revision;

@@ -14,8 +14,8 @@ import { challengeKind } from '../../store/outbox/activityKinds';
 export function ChallengeFormScreen({ route }: ScreenProps<'ChallengeForm'>) {
   const { projectId, challengeId } = route.params;
   const { t } = useTranslation('challenges');
-  // Read once, so that the form keeps its input if the outbox sends the item meanwhile.
-  const [unsentChallenge] = useState(useOutboxItem(challengeKind, challengeId)?.payload);
+  // Read once, so that the form keeps its input if an attempt in flight succeeds meanwhile.
+  const [unsentChallenge] = useState(useOutboxItem(challengeKind, challengeId)?.payload.input);
   const isPublished = challengeId !== undefined && !unsentChallenge;
   const query = useGetChallengeQuery(isPublished ? challengeId : skipToken);
 

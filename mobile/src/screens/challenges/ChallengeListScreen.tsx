@@ -19,7 +19,7 @@ export function ChallengeListScreen({ navigation, route }: ScreenProps<'Challeng
   const projectId = route.params?.projectId;
   const { t } = useTranslation(['challenges', 'events']);
   const query = useListChallengesInfiniteQuery({ projectId });
-  const unsentCards = useUnsentCards(challengeKind, projectId, CHALLENGE_APPEARANCE);
+  const unsentCards = useUnsentCards(challengeKind, projectId);
   const createAction = useCreateActivityAction('ChallengeForm', projectId, t('form.createTitle'));
 
   const findProjectAction = {

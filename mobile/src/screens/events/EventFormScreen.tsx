@@ -14,8 +14,8 @@ import { eventKind } from '../../store/outbox/activityKinds';
 export function EventFormScreen({ route }: ScreenProps<'EventForm'>) {
   const { projectId, eventId } = route.params;
   const { t } = useTranslation('events');
-  // Read once, so that the form keeps its input if the outbox sends the item meanwhile.
-  const [unsentEvent] = useState(useOutboxItem(eventKind, eventId)?.payload);
+  // Read once, so that the form keeps its input if an attempt in flight succeeds meanwhile.
+  const [unsentEvent] = useState(useOutboxItem(eventKind, eventId)?.payload.input);
   const isPublished = eventId !== undefined && !unsentEvent;
   const query = useGetEventQuery(isPublished ? eventId : skipToken);
 

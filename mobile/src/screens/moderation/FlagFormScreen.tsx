@@ -1,5 +1,5 @@
 import { FLAG_NOTE_MAX_LENGTH, FLAG_REASONS, flagInputSchema } from '@nabura/domain/flags';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,36 +14,41 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DeliveryError } from '../../components/states/DeliveryError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useImmutableSubmission } from '../../hooks/useImmutableSubmission';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { flagKind } from '../../store/outbox/accountKinds';
 import { spacing } from '../../styles/tokens';
+import { RestoredDraftBanner } from '../../components/forms/RestoredDraftBanner';
+import { useRestorableForm } from '../../hooks/useRestorableForm';
 
-export function FlagFormScreen({ route, navigation }: ScreenProps<'FlagForm'>) {
+const flagFormSchema = flagInputSchema.pick({ reason: true, note: true });
+
+export function FlagFormScreen({ route }: ScreenProps<'FlagForm'>) {
   const { subjectType: targetType, subjectId: targetId, flagId } = route.params;
   const { t } = useTranslation(['moderation', 'common']);
   const { showToast } = useToast();
   const { id, unsentItem, submitPayload } = useImmutableSubmission(flagKind, flagId);
   const { reason, note = '' } = unsentItem?.payload ?? {};
 
-  const { control, handleSubmit, formState } = useForm({
-    resolver: useSchemaResolver(flagInputSchema, { reason: t('flag.reasonRequired') }),
-    defaultValues: { id, targetType, targetId, reason, note },
+  const { form, isRestored, closeForm } = useRestorableForm({
+    collectionName: 'flagDrafts',
+    draftId: flagId ?? targetId,
+    resolver: useSchemaResolver(flagFormSchema, { reason: t('flag.reasonRequired') }),
+    initialValues: { reason, note },
   });
+  const { control, handleSubmit } = form;
   const { field, fieldState } = useController({ control, name: 'reason' });
-  const { allowRemoval } = useDiscardGuard(!!formState.dirtyFields.note);
 
   const [sendFlag, isSending] = useAsyncAction(
-    handleSubmit(async input => {
+    handleSubmit(async values => {
+      const input = { ...values, id, targetType, targetId };
       const outcome = await submitPayload(input, t(`flag.reasons.${input.reason}`));
 
       if (outcome === 'sent') {
         showToast(t('flag.sent'));
       }
-      allowRemoval();
-      navigation.goBack();
+      await closeForm();
     }),
   );
 
@@ -55,6 +60,7 @@ export function FlagFormScreen({ route, navigation }: ScreenProps<'FlagForm'>) {
           <PillButton label={t('common:actions.send')} isLoading={isSending} onPress={sendFlag} />
         }
       >
+        {isRestored && <RestoredDraftBanner />}
         <AppText color="textMuted">{t('flag.audience')}</AppText>
         <Field label={t('flag.reason')} error={fieldState.error?.message}>
           <View role="radiogroup" aria-label={t('flag.reason')} style={styles.reasons}>

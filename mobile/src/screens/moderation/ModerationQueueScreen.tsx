@@ -18,13 +18,14 @@ import { spacing } from '../../styles/tokens';
 
 const LIST_NAMES = ['flagged', 'hidden'] as const;
 
+// The cards have keys, so that a recycled row does not inherit the running action of another item.
 function FlaggedItemList({ projectId }: { projectId: string }) {
   const { t } = useTranslation('moderation');
 
   return (
     <PagedList
       query={useListFlaggedItemsInfiniteQuery(projectId)}
-      renderItem={({ item }) => <FlaggedItemCard projectId={projectId} item={item} />}
+      renderItem={({ item }) => <FlaggedItemCard key={item.id} projectId={projectId} item={item} />}
       emptyView={
         <EmptyView
           icon="checkmark-done-outline"
@@ -42,7 +43,7 @@ function HiddenItemList({ projectId }: { projectId: string }) {
   return (
     <PagedList
       query={useListHiddenItemsInfiniteQuery(projectId)}
-      renderItem={({ item }) => <HiddenItemCard item={item} />}
+      renderItem={({ item }) => <HiddenItemCard key={item.id} item={item} />}
       emptyView={
         <EmptyView
           icon="eye-outline"

@@ -14,7 +14,7 @@ import { OverviewSkeleton } from '../../components/overview/OverviewSkeleton';
 import { WeeklyActivityChart } from '../../components/overview/WeeklyActivityChart';
 import { QueryView } from '../../components/states/QueryView';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useJoinedProjects } from '../../hooks/useJoinedProjects';
+import { useJoinedProject } from '../../hooks/useJoinedProjects';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useGetProjectOverviewQuery } from '../../store/moderationApi';
@@ -23,7 +23,7 @@ export function ProjectOverviewScreen({ route, navigation }: ScreenProps<'Projec
   const { projectId } = route.params;
   const { t } = useTranslation('moderation');
   const { formatNumber } = useFormatters();
-  const project = useJoinedProjects()?.find(({ id }) => id === projectId);
+  const project = useJoinedProject(projectId);
   const query = useGetProjectOverviewQuery(projectId);
   const refreshControl = useRefreshControl(query.refetch);
 

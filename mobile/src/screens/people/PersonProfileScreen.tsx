@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
-import { IconButton } from '../../components/common/IconButton';
 import { Section } from '../../components/common/Section';
 import { ContributionList } from '../../components/contributions/ContributionList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { useSheets } from '../../components/sheets/SheetProvider';
 import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { usePersonActions } from '../../hooks/moderation/usePersonActions';
@@ -17,11 +15,11 @@ import { usePersonName } from '../../hooks/usePersonName';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useGetPersonProfileQuery } from '../../store/peopleApi';
 import { spacing } from '../../styles/tokens';
+import { MenuButton } from '../../components/common/MenuButton';
 
 function ProfileContent({ person }: { person: PersonProfile }) {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
   const name = usePersonName(person);
-  const { showMenu } = useSheets();
   const actions = usePersonActions(person);
   const emptyReason = person.isBlocked ? 'blocked' : 'empty';
 
@@ -40,14 +38,7 @@ function ProfileContent({ person }: { person: PersonProfile }) {
   return (
     <>
       <ScreenHeader>
-        {actions.length > 0 && (
-          <IconButton
-            variant="plain"
-            icon="ellipsis-horizontal"
-            label={t('common:actions.more')}
-            onPress={() => showMenu({ title: name, actions })}
-          />
-        )}
+        <MenuButton title={name} actions={actions} />
       </ScreenHeader>
       <ContributionList
         path={`/users/${person.id}/contributions`}

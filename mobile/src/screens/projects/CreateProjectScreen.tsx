@@ -9,11 +9,12 @@ import { ProjectFields } from '../../components/projects/ProjectFields';
 import { ZoneField } from '../../components/zones/ZoneField';
 import { useCreateProjectForm } from '../../hooks/projects/useCreateProjectForm';
 import type { ScreenProps } from '../../navigation/routeTypes';
+import { RestoredDraftBanner } from '../../components/forms/RestoredDraftBanner';
 
 export function CreateProjectScreen({ navigation, route }: ScreenProps<'CreateProject'>) {
   const { t } = useTranslation('projects');
   const unsentProjectId = route.params?.unsentProjectId;
-  const { control, zone, isZoneMissing, createProject, isCreating } =
+  const { control, zone, isZoneMissing, isRestored, createProject, isCreating } =
     useCreateProjectForm(unsentProjectId);
 
   const zoneField = (
@@ -32,6 +33,7 @@ export function CreateProjectScreen({ navigation, route }: ScreenProps<'CreatePr
           <PillButton label={t('form.create')} isLoading={isCreating} onPress={createProject} />
         }
       >
+        {isRestored && <RestoredDraftBanner />}
         <ProjectFields control={control} zoneField={zoneField} />
         <AppText variant="secondary" color="textMuted">
           {t('form.draftNote')}

@@ -8,12 +8,17 @@ import type { ScreenProps } from '../../navigation/routeTypes';
 
 export function CreateProjectZoneScreen({ route }: ScreenProps<'CreateProjectZone'>) {
   const { t } = useTranslation(['projects', 'common']);
-  const { zone, storeZone } = useProjectFormZone(route.params?.unsentProjectId);
+  const { draftId, zone, storeZone } = useProjectFormZone(route.params?.unsentProjectId);
 
   return (
     <Screen>
       <ScreenHeader title={t('zone.title')} />
-      <ZoneEditor initialZone={zone} saveLabel={t('common:actions.done')} onSave={storeZone} />
+      <ZoneEditor
+        draftId={draftId}
+        initialZone={zone}
+        saveLabel={t('common:actions.done')}
+        onSave={storeZone}
+      />
     </Screen>
   );
 }

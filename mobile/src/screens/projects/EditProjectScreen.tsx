@@ -1,8 +1,5 @@
 import { canEditProject } from '@nabura/domain/permissions';
-import { projectDetailsSchema } from '@nabura/domain/projects';
 import type { Project } from '@nabura/domain/projects';
-import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/common/PillButton';
@@ -12,30 +9,32 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ProjectFields } from '../../components/projects/ProjectFields';
 import { ProjectScreen } from '../../components/projects/ProjectScreen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useUpdateProjectMutation } from '../../store/projectsApi';
+import { RestoredDraftBanner } from '../../components/forms/RestoredDraftBanner';
+import {
+  projectFormSchema,
+  toProjectFormValues,
+} from '../../components/projects/projectFormValues';
+import { useRestorableForm } from '../../hooks/useRestorableForm';
 
 function EditProjectForm({ project }: { project: Project }) {
   const { t } = useTranslation(['projects', 'common']);
-  const navigation = useNavigation();
   const { showToast } = useToast();
   const [updateProject] = useUpdateProjectMutation();
-  const { id, title, description, isProfessional } = project;
-
-  const { control, formState, handleSubmit } = useForm({
-    resolver: useSchemaResolver(projectDetailsSchema),
-    defaultValues: { title, description, isProfessional },
+  const { form, isRestored, closeForm } = useRestorableForm({
+    collectionName: 'projectDrafts',
+    draftId: project.id,
+    initialValues: toProjectFormValues(project),
+    resolver: useSchemaResolver(projectFormSchema),
   });
-  const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
   const [saveProject, isSaving] = useAsyncAction(
-    handleSubmit(async details => {
-      await updateProject({ id, ...details }).unwrap();
+    form.handleSubmit(async values => {
+      await updateProject(values).unwrap();
       showToast(t('form.saved'));
-      allowRemoval();
-      navigation.goBack();
+      await closeForm();
     }),
   );
 
@@ -45,7 +44,8 @@ function EditProjectForm({ project }: { project: Project }) {
         <PillButton label={t('common:actions.save')} isLoading={isSaving} onPress={saveProject} />
       }
     >
-      <ProjectFields control={control} />
+      {isRestored && <RestoredDraftBanner />}
+      <ProjectFields control={form.control} />
     </FormContent>
   );
 }

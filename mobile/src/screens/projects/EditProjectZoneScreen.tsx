@@ -28,6 +28,7 @@ export function EditProjectZoneScreen({ route }: ScreenProps<'EditProjectZone'>)
     >
       {project => (
         <ZoneEditor
+          draftId={projectId}
           initialZone={project.zone}
           saveLabel={t('common:actions.save')}
           onSave={saveZone}

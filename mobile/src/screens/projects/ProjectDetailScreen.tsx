@@ -1,4 +1,4 @@
-import { canModerateProject } from '@nabura/domain/permissions';
+import { canModerateProject, isOrganiser } from '@nabura/domain/permissions';
 import type { Project } from '@nabura/domain/projects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ProjectChallengeSection } from '../../components/challenges/ProjectChallengeSection';
 import { AppText } from '../../components/common/AppText';
-import { IconButton } from '../../components/common/IconButton';
 import { IconTile } from '../../components/common/IconTile';
 import { ListCard } from '../../components/common/ListCard';
 import { PillButton } from '../../components/common/PillButton';
@@ -22,18 +21,19 @@ import { ProjectBadges } from '../../components/projects/ProjectBadges';
 import { ProjectDescription } from '../../components/projects/ProjectDescription';
 import { ProjectFigures } from '../../components/projects/ProjectFigures';
 import { ProjectQuestionnaireSection } from '../../components/questionnaires/ProjectQuestionnaireSection';
-import { useSheets } from '../../components/sheets/SheetProvider';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
 import { ZoneMap } from '../../components/zones/ZoneMap';
 import { useLeaveProject } from '../../hooks/projects/useLeaveProject';
 import { useTagRefreshControl } from '../../hooks/projects/useTagRefreshControl';
 import { useHeroScroll } from '../../hooks/useHeroScroll';
-import { useJoinedProjects } from '../../hooks/useJoinedProjects';
+import { useJoinedProject } from '../../hooks/useJoinedProjects';
 import { useProjectSubscription } from '../../hooks/useRealtime';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useGetProjectQuery } from '../../store/projectsApi';
 import { sizes, spacing } from '../../styles/tokens';
+import { MenuButton } from '../../components/common/MenuButton';
+import type { Menu } from '../../components/sheets/MenuSheet';
 
 /** The height of the map below the status bar. */
 const MAP_HEIGHT = 190;
@@ -43,9 +43,8 @@ const BUTTON_CLEARANCE = sizes.touchTarget + spacing.xl;
 const MAP_PADDING = { left: BUTTON_CLEARANCE, right: BUTTON_CLEARANCE, bottom: spacing.xl };
 
 function ProjectDetail({ project }: { project: Project }) {
-  const { t } = useTranslation(['projects', 'invites', 'common']);
+  const { t } = useTranslation(['projects', 'invites']);
   const navigation = useNavigation();
-  const { showMenu } = useSheets();
   const { top } = useSafeAreaInsets();
   const { isPastHero, handleScroll } = useHeroScroll(top + MAP_HEIGHT);
   const [leaveProject] = useLeaveProject(project);
@@ -62,29 +61,24 @@ function ProjectDetail({ project }: { project: Project }) {
     navigation.navigate('ProjectTools', { projectId });
   }
 
-  function openMenu() {
-    showMenu({
-      title: project.title,
-      actions: [
-        {
-          icon: 'share-outline',
-          label: t('invites:projectLink.title'),
-          onPress: () => navigation.navigate('ProjectLink', { projectId }),
-        },
-        canModerateProject(project) && {
-          icon: 'construct-outline',
-          label: t('tools.title'),
-          onPress: openTools,
-        },
-        role !== null && {
-          icon: 'exit-outline',
-          label: t('leave.action'),
-          isDestructive: true,
-          onPress: leaveProject,
-        },
-      ],
-    });
-  }
+  const menuActions: Menu['actions'] = [
+    {
+      icon: 'share-outline',
+      label: t('invites:projectLink.title'),
+      onPress: () => navigation.navigate('ProjectLink', { projectId }),
+    },
+    canModerateProject(project) && {
+      icon: 'construct-outline',
+      label: t('tools.title'),
+      onPress: openTools,
+    },
+    role !== null && {
+      icon: 'exit-outline',
+      label: t('leave.action'),
+      isDestructive: true,
+      onPress: leaveProject,
+    },
+  ];
 
   const map = (
     <View style={{ height: top + MAP_HEIGHT }}>
@@ -115,17 +109,12 @@ function ProjectDetail({ project }: { project: Project }) {
         <ProjectChallengeSection project={project} />
         <ProjectEventSection project={project} />
         <ProjectContributionSection project={project} />
-        {role !== null && (
+        {role !== null && !isOrganiser(project) && (
           <PillButton variant="text" isCompact label={t('leave.action')} onPress={leaveProject} />
         )}
       </ScrollContent>
       <FloatingHeader isOpaque={isPastHero} title={project.title}>
-        <IconButton
-          variant="floating"
-          icon="ellipsis-horizontal"
-          label={t('common:actions.more')}
-          onPress={openMenu}
-        />
+        <MenuButton variant="floating" title={project.title} actions={menuActions} />
       </FloatingHeader>
     </>
   );
@@ -134,7 +123,7 @@ function ProjectDetail({ project }: { project: Project }) {
 export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
   const { projectId } = route.params;
   const query = useGetProjectQuery(projectId);
-  const joinedProject = useJoinedProjects()?.find(project => project.id === projectId);
+  const joinedProject = useJoinedProject(projectId);
   const currentData = query.currentData ?? joinedProject;
   useProjectSubscription([currentData?.id]);
 

@@ -3,7 +3,6 @@ import type { ChallengeInput } from '@nabura/domain/challenges';
 import { attendanceSchema } from '@nabura/domain/events';
 import type { EventInput } from '@nabura/domain/events';
 import type { ReadMarker } from '@nabura/domain/notifications';
-import { shallowEqual } from 'react-redux';
 
 import { challengesApi } from '../challengesApi';
 import { updateCachedAttendance } from '../eventCache';
@@ -16,45 +15,32 @@ import {
 } from '../reminders/reminderChanges';
 import type { UnsentParticipation, UnsentRsvp } from '../reminders/reminderChanges';
 import type { OutboxKind } from './outboxKind';
+import { buildCreationSender } from './creation';
+import type { CreationKind } from './creation';
 
 const { createEvent, updateEvent, setRsvp } = eventsApi.endpoints;
 const { createChallenge, updateChallenge, setParticipation } = challengesApi.endpoints;
 const { setReadMarker } = notificationsApi.endpoints;
 
-/** Holds when an earlier attempt arrived unconfirmed and the user has edited the item since. */
-function isOutdated(storedResource: object, input: object): boolean {
-  return !shallowEqual(storedResource, { ...storedResource, ...input });
-}
-
-export const eventKind: OutboxKind<EventInput> = {
+export const eventKind: CreationKind<EventInput> = {
   name: 'event',
   category: 'event',
-  getEditTarget: ({ payload }) => ({
+  getEditTarget: ({ id, payload }) => ({
     name: 'EventForm',
-    params: { projectId: payload.projectId, eventId: payload.id },
+    params: { projectId: payload.input.projectId, eventId: id },
   }),
-  async sendPayload(input, { dispatch }) {
-    const event = await dispatch(createEvent.initiate(input, { track: false })).unwrap();
-    if (isOutdated(event, input)) {
-      await dispatch(updateEvent.initiate(input, { track: false })).unwrap();
-    }
-  },
+  sendPayload: buildCreationSender<EventInput>(createEvent, updateEvent),
 };
 
-export const challengeKind: OutboxKind<ChallengeInput> = {
+export const challengeKind: CreationKind<ChallengeInput> = {
   name: 'challenge',
   category: 'challenge',
-  getEditTarget: ({ payload }) => ({
+  getEditTarget: ({ id, payload }) => ({
     name: 'ChallengeForm',
-    params: { projectId: payload.projectId, challengeId: payload.id },
+    params: { projectId: payload.input.projectId, challengeId: id },
   }),
   getDeletionPath: ({ id }) => `/challenges/${id}`,
-  async sendPayload(input, { dispatch }) {
-    const challenge = await dispatch(createChallenge.initiate(input, { track: false })).unwrap();
-    if (isOutdated(challenge, input)) {
-      await dispatch(updateChallenge.initiate(input, { track: false })).unwrap();
-    }
-  },
+  sendPayload: buildCreationSender<ChallengeInput>(createChallenge, updateChallenge),
 };
 
 export function getRsvpItemId(eventId: string): string {

@@ -1,14 +1,16 @@
-import type { ProjectInput } from '@nabura/domain/projects';
-
 import { projectsApi } from '../projectsApi';
+import type { NewProject } from '../projectsApi';
+import { buildCreationSender } from './creation';
+import type { CreationKind } from './creation';
 import type { OutboxKind } from './outboxKind';
 
-export const projectKind: OutboxKind<ProjectInput> = {
+const { createProject, updateProject } = projectsApi.endpoints;
+
+export const projectKind: CreationKind<NewProject> = {
   name: 'project',
   category: 'project',
   getEditTarget: item => ({ name: 'CreateProject', params: { unsentProjectId: item.id } }),
-  sendPayload: (input, { dispatch }) =>
-    dispatch(projectsApi.endpoints.createProject.initiate(input, { track: false })).unwrap(),
+  sendPayload: buildCreationSender<NewProject>(createProject, updateProject),
 };
 
 export const PROJECT_KINDS: OutboxKind[] = [projectKind];

@@ -82,7 +82,7 @@ export const projects = {
   },
   tools: {
     title: 'Projekt verwalten',
-    summary: 'Leute, Aktivitäten, Exporte',
+    summary: 'Leute, Aktivitäten, Ergebnisse',
     activities: 'Aktivitäten',
     createQuestionnaire: 'Fragebogen erstellen',
     createChallenge: 'Challenge erstellen',
@@ -90,7 +90,7 @@ export const projects = {
     people: 'Leute',
     settings: 'Projekt',
     status: 'Status',
-    exports: 'Exporte',
+    exports: 'Ergebnisse und Exporte',
     exportContributions: 'Beiträge exportieren',
     exporting: 'Datei wird vorbereitet…',
   },

@@ -81,7 +81,7 @@ export const projects = {
   },
   tools: {
     title: 'Manage project',
-    summary: 'People, activities and exports',
+    summary: 'People, activities and results',
     activities: 'Activities',
     createQuestionnaire: 'Create questionnaire',
     createChallenge: 'Create challenge',
@@ -89,7 +89,7 @@ export const projects = {
     people: 'People',
     settings: 'Project',
     status: 'Status',
-    exports: 'Exports',
+    exports: 'Results and exports',
     exportContributions: 'Export contributions',
     exporting: 'Preparing the file…',
   },

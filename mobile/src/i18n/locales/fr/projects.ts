@@ -82,7 +82,7 @@ export const projects = {
   },
   tools: {
     title: 'Gérer le projet',
-    summary: 'Membres, activités et exports',
+    summary: 'Membres, activités et résultats',
     activities: 'Activités',
     createQuestionnaire: 'Créer un questionnaire',
     createChallenge: 'Créer un défi',
@@ -90,7 +90,7 @@ export const projects = {
     people: 'Participants',
     settings: 'Projet',
     status: 'Statut',
-    exports: 'Exports',
+    exports: 'Résultats et exports',
     exportContributions: 'Exporter les contributions',
     exporting: 'Préparation du fichier…',
   },

@@ -81,7 +81,7 @@ export const projects = {
   },
   tools: {
     title: 'Project beheren',
-    summary: 'Mensen, activiteiten en exports',
+    summary: 'Mensen, activiteiten en resultaten',
     activities: 'Activiteiten',
     createQuestionnaire: 'Vragenlijst maken',
     createChallenge: 'Uitdaging maken',
@@ -89,7 +89,7 @@ export const projects = {
     people: 'Mensen',
     settings: 'Project',
     status: 'Status',
-    exports: 'Exports',
+    exports: 'Resultaten en exports',
     exportContributions: 'Bijdragen exporteren',
     exporting: 'Bestand voorbereiden…',
   },

@@ -8,13 +8,14 @@ import { useSheets } from '../../components/sheets/SheetProvider';
 import { usePlatform } from '../../context/PlatformContext';
 import { useUpdateEventMutation } from '../../store/eventsApi';
 import { useAsyncAction } from '../useAsyncAction';
+import { canEditProject } from '@nabura/domain/permissions';
 
-/** Returns a function that opens the organiser's menu. */
-export function useEventMenu(event: ProjectEvent): () => void {
+/** Returns the entries of the event's menu, which only organisers have. */
+export function useEventActions(event: ProjectEvent): MenuAction[] {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { clock } = usePlatform();
-  const { askConfirmation, showMenu } = useSheets();
+  const { askConfirmation } = useSheets();
   const [updateEvent] = useUpdateEventMutation();
   const { id, projectId } = event;
 
@@ -47,6 +48,8 @@ export function useEventMenu(event: ProjectEvent): () => void {
         onPress: cancelEvent,
       };
 
-  return () =>
-    showMenu({ actions: [editAction, !hasEnded(event, clock.getTimeMs()) && statusAction] });
+  if (!canEditProject(event.projectAccess)) {
+    return [];
+  }
+  return hasEnded(event, clock.getTimeMs()) ? [editAction] : [editAction, statusAction];
 }
