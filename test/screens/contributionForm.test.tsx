@@ -18,9 +18,16 @@ import {
   getMapSource,
   openTab,
   pressButton,
+  pressControl,
 } from '../support/interactions';
 
 const NEARBY_POSITION = { lat: 52.095, lng: 5.125 };
+
+async function openEditForm() {
+  await pressButton('More options');
+  await pressButton('Edit');
+  await screen.findByLabelText('Title');
+}
 
 describe('location', () => {
   async function openFormWithAddresses() {
@@ -50,6 +57,14 @@ describe('location', () => {
     await fireMapEvent('press', NEARBY_POSITION);
 
     expect(await screen.findByDisplayValue('Sluisweg 3')).toBeOnTheScreen();
+  });
+
+  test('closes without a confirmation when only the address was suggested', async () => {
+    await openFormWithAddresses();
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
   });
 
   test('a typed address is not overwritten when the pin moves', async () => {
@@ -185,6 +200,38 @@ describe('drafts', () => {
     await waitFor(() => expect(platform.photoFiles.storedFiles.size).toBe(0));
   });
 
+  test.each([
+    ['a moved pin', () => fireMapEvent('press', NEARBY_POSITION)],
+    ['a typed address', () => enterText('Address', 'Behind the bakery')],
+    ['another theme', () => pressControl('radio', 'Heritage')],
+  ])('asks before discarding an edit with only %s', async (_change, changeField) => {
+    await launchOnContribution('author');
+    await openEditForm();
+    await changeField();
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  test('an interrupted edit keeps every photo when its contribution is sent meanwhile', async () => {
+    const { platform, server } = await writeDraft();
+    await changeDevice(() => platform.network.setOnline(false));
+    await pressButton('Save');
+    await openEditForm();
+    await pressButton('Choose');
+    await screen.findByText('2 of 5');
+    await restartApp(platform);
+    await changeDevice(() => platform.network.setOnline(true));
+    await waitFor(() => expect(platform.photoFiles.storedFiles.size).toBe(1));
+
+    await pressButton(/Half an idea/);
+    await openEditForm();
+    await pressButton('Save');
+
+    await waitFor(() => expect(server.tables.contributions[0].photoKeys).toHaveLength(2));
+  });
+
   test('keeps the form open when the device cannot store the contribution', async () => {
     const { platform } = await writeDraft();
     await changeDevice(() => platform.network.setOnline(false));
@@ -215,8 +262,7 @@ test('offers Join to a non-member and then posts', async () => {
 
 test('the author edits a published contribution', async () => {
   const { server } = await launchOnContribution('author');
-  await pressButton('More options');
-  await pressButton('Edit');
+  await openEditForm();
   await enterText('Title', 'Plant six lime trees');
 
   await pressButton('Save');

@@ -5,6 +5,7 @@ import { useAccount } from '../context/AccountContext';
 import type { Outbox } from '../offline/outbox';
 import { compareQueueOrder } from '../offline/outboxItem';
 import type { OutboxEntry, OutboxItem } from '../offline/outboxItem';
+import { CONTRIBUTION_DRAFT_COLLECTION } from '../store/contributionDrafts';
 import { getOutboxKind } from '../store/outbox/kindRegistry';
 import { enqueueEntry, isItemOfKind } from '../store/outbox/outboxKind';
 import type { OutboxKind } from '../store/outbox/outboxKind';
@@ -71,9 +72,9 @@ export function useOutboxHold(id: string): void {
   useEffect(() => outbox.holdItem(id), [outbox, id]);
 }
 
-/** Returns a function that discards an item, and any copy of it that the server already stored. */
+/** Returns a function that discards an item, its draft, and any copy that the server stored. */
 export function useDiscardItem(): (id: string) => Promise<void> {
-  const { outbox } = useAccount();
+  const { outbox, storage } = useAccount();
 
   return async function discardItem(id) {
     const item = outbox.getItem(id);
@@ -84,5 +85,6 @@ export function useDiscardItem(): (id: string) => Promise<void> {
       // The same id makes the deletion wait for an attempt that is still in flight.
       await enqueueEntry(outbox, retractionKind, { id, payload: { path: deletionPath } });
     }
+    await storage.getCollection(CONTRIBUTION_DRAFT_COLLECTION).removeRecord(id);
   };
 }

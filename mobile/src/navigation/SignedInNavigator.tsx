@@ -9,6 +9,7 @@ import { accountScreens } from './accountRoutes';
 import { activityScreens, useActivityEffects } from './activityRoutes';
 import { contributionScreens } from './contributionRoutes';
 import { createLinking } from './linking';
+import { createLinkRouter } from './linkRouter';
 import { NavigationRoot } from './NavigationRoot';
 import { projectScreens } from './projectRoutes';
 import { questionnaireScreens, useQuestionnaireEffects } from './questionnaireRoutes';
@@ -33,7 +34,7 @@ export function SignedInNavigator() {
 
   return (
     <NavigationRoot linking={linking}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} UNSTABLE_router={createLinkRouter}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         {accountScreens}

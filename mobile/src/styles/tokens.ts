@@ -9,6 +9,9 @@ export const sizes = { touchTarget: 44, button: 52, tile: 46 } as const;
 /** The file holds one weight. Android falls back to the system font if `fontWeight` is also set. */
 export const TITLE_FONT_FAMILY = 'Comfortaa-Bold';
 
+/** A header never scrolls away, so its text grows less and leaves the height to the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 export const typography = {
   title: { fontFamily: TITLE_FONT_FAMILY, fontSize: 28, lineHeight: 36 },
   heading: { fontFamily: TITLE_FONT_FAMILY, fontSize: 22, lineHeight: 29 },

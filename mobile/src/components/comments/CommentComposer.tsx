@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
-import { useEnqueueComment } from '../../hooks/contributions/useEnqueueComment';
+import { useEnqueueComment } from '../../hooks/comments/useEnqueueComment';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCollection } from '../../hooks/useStoredRecords';
 import type { CollectionDefinition } from '../../offline/recordStorage';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '../../context/AccountContext';
-import { useCommentActions } from '../../hooks/contributions/useCommentActions';
+import { useCommentActions } from '../../hooks/comments/useCommentActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOutboxItem } from '../../hooks/useOutbox';
 import { usePersonName } from '../../hooks/usePersonName';

@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'brand', icon }: BadgeProps) {
 
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {icon && <Icon isInline name={icon} size={14} tone={tone} />}
       <AppText variant="badge" tone={tone} style={styles.label}>
         {label}
       </AppText>

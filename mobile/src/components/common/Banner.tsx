@@ -31,7 +31,7 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
-      <Icon name={icon} size={20} tone={tone} />
+      <Icon isInline name={icon} size={20} tone={tone} />
       <View style={styles.content}>
         <AppText variant="label" tone={tone}>
           {title}

@@ -24,7 +24,7 @@ export function Chip({ label, isSelected, onPress, icon, isFloating = false }: C
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
       <View style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <Icon isInline name={icon} size={16} color={color} />}
         <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>

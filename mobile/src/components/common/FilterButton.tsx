@@ -28,7 +28,7 @@ export function FilterButton<Value>({
       <AppText variant="label" color={color} style={styles.label}>
         {isActive ? valueLabel : title}
       </AppText>
-      <Icon name={icon} size={16} color={color} />
+      <Icon isInline name={icon} size={16} color={color} />
     </Touchable>
   );
 }

@@ -16,6 +16,7 @@ interface ToastControls {
   showToast: (message: string, variant?: ToastProps['variant']) => void;
   /** Shows the translated reason for any thrown value. */
   showError: (error: unknown) => void;
+  hideToast: () => void;
 }
 
 const ToastContext = createContext<ToastControls | null>(null);
@@ -39,6 +40,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
         }
         setToast({ message: t(failureCode), variant: 'error' });
       },
+      hideToast: () => setToast(null),
     }),
     [t, crashReporter],
   );

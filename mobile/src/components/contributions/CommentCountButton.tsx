@@ -16,7 +16,7 @@ export function CommentCountButton({ count, onPress }: { count: number; onPress:
       onPress={onPress}
       style={counterStyles.counter}
     >
-      <Icon name="chatbubble-outline" size={20} color="textMuted" />
+      <Icon isInline name="chatbubble-outline" size={20} color="textMuted" />
       <AppText variant="label" color="textMuted">
         {formatNumber(count)}
       </AppText>

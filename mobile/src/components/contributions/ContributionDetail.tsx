@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { useCommentThread } from '../../hooks/contributions/useCommentThread';
+import { useCommentThread } from '../../hooks/comments/useCommentThread';
 import { useContributionActions } from '../../hooks/contributions/useContributionActions';
 import { useUnsentContributions } from '../../hooks/contributions/useUnsentContributions';
 import { useBottomInset } from '../../hooks/useBottomInset';

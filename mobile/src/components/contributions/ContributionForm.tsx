@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAddressSuggestion } from '../../hooks/contributions/useAddressSuggestion';
 import { useContributionForm } from '../../hooks/contributions/useContributionForm';
-import type { ContributionFormValues } from '../../hooks/contributions/useContributionForm';
 import { useIsInsidePrivacyZone } from '../../hooks/traces/useIsInsidePrivacyZone';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { NEW_DRAFT_ID } from '../../store/contributionDrafts';
+import type { ContributionFormValues } from '../../store/contributionDrafts';
 import { Banner } from '../common/Banner';
 import { PillButton } from '../common/PillButton';
 import { SelectField } from '../forms/SelectField';
@@ -18,8 +19,6 @@ import { PhotoField } from '../photos/PhotoField';
 import { ContributionLocationFields } from './ContributionLocationFields';
 import { ContributionTextFields } from './ContributionTextFields';
 import { TypePicker } from './TypePicker';
-
-const NEW_DRAFT_ID = 'new';
 
 interface ContributionFormProps {
   initialValues: Partial<ContributionFormValues> & { id: string };

@@ -31,7 +31,7 @@ export function ContributionLocationFields({
 
   function changePosition(nextPosition: Position) {
     setValue('lng', nextPosition.lng);
-    setValue('lat', nextPosition.lat, { shouldValidate: true });
+    setValue('lat', nextPosition.lat, { shouldDirty: true, shouldValidate: true });
   }
 
   return (

@@ -63,7 +63,7 @@ export function ContributionTextFields({ form, searchPosition }: ContributionTex
             label={t('form.theme')}
             options={themeOptions}
             value={selectedTheme}
-            onChange={theme => setValue('theme', theme)}
+            onChange={theme => setValue('theme', theme, { shouldDirty: true })}
           />
         </Field>
       )}

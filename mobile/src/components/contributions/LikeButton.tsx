@@ -45,7 +45,7 @@ export function LikeButton({ contribution, isDisabled }: LikeButtonProps) {
       style={counterStyles.counter}
     >
       <Animated.View style={pulseStyle}>
-        <Icon name={isLiked ? 'heart' : 'heart-outline'} color={color} />
+        <Icon isInline name={isLiked ? 'heart' : 'heart-outline'} color={color} />
       </Animated.View>
       <AppText variant="label" color={color}>
         {formatNumber(likeCount)}

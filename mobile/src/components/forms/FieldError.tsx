@@ -18,7 +18,7 @@ function ErrorMessage({ message }: { message: string }) {
 
   return (
     <View ref={viewRef} role="alert" style={styles.error}>
-      <Icon name="alert-circle-outline" size={18} color="danger" />
+      <Icon isInline name="alert-circle-outline" size={18} color="danger" />
       <AppText variant="secondary" color="danger" style={styles.message}>
         {message}
       </AppText>

@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../styles/tokens';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { OfflineBanner } from '../states/OfflineBanner';
-
-/** The header never scrolls away, so its title leaves the height to the content. */
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
@@ -47,7 +44,7 @@ export function ScreenHeader({
               variant="subheading"
               align="center"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {title}
             </AppText>

@@ -8,6 +8,9 @@ import { OfflineBanner } from '../states/OfflineBanner';
 
 const NARROW_SCREEN_WIDTH = 360;
 
+/** Keeps the title on one line beside three buttons. */
+const MAX_TITLE_FONT_SCALE = 1.1;
+
 /** The large title of a tab, with icon buttons as `children`. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   const paddingTop = useSafeAreaInsets().top;
@@ -16,7 +19,12 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
   return (
     <View style={{ paddingTop }}>
       <View style={styles.row}>
-        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {children}

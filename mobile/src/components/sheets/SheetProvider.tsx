@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRequiredContext } from '../../context/requiredContext';
+import { useToast } from '../common/ToastProvider';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import type { Confirmation } from './ConfirmationSheet';
 import { MenuSheet } from './MenuSheet';
@@ -25,14 +26,18 @@ export function useSheets(): SheetControls {
 }
 
 export function SheetProvider({ children }: PropsWithChildren) {
+  const { hideToast } = useToast();
   const [sheet, setSheet] = useState<ReactElement | null>(null);
 
   const controls = useMemo<SheetControls>(() => {
     const closeSheet = () => setSheet(null);
     let openedSheetCount = 0;
 
-    // Without a new key, a sheet that directly follows a dismissed one would reuse its closed view.
     function openSheet(content: ReactElement) {
+      // A toast would cover the sheet's buttons.
+      hideToast();
+
+      // Without a new key, a sheet that directly follows a dismissed one reuses its closed view.
       openedSheetCount += 1;
       setSheet(<Fragment key={openedSheetCount}>{content}</Fragment>);
     }
@@ -49,7 +54,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
       showMenu: menu => openSheet(<MenuSheet {...menu} onClose={closeSheet} />),
       showOptions: optionList => openSheet(<OptionSheet {...optionList} onClose={closeSheet} />),
     };
-  }, []);
+  }, [hideToast]);
 
   return (
     <SheetContext value={controls}>

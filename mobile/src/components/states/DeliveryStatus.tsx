@@ -20,7 +20,7 @@ export function DeliveryStatus({ item }: { item: OutboxItem }) {
   if (item.status === 'failed') {
     return (
       <Touchable onPress={retryItem} style={[styles.row, styles.button]}>
-        <Icon name="sync-outline" size={18} color="danger" />
+        <Icon isInline name="sync-outline" size={18} color="danger" />
         <AppText variant="label" color="danger" style={styles.label}>
           {t('delivery.failed')}
         </AppText>
@@ -30,6 +30,7 @@ export function DeliveryStatus({ item }: { item: OutboxItem }) {
   return (
     <View style={styles.row}>
       <Icon
+        isInline
         name={isSending ? 'cloud-upload-outline' : 'time-outline'}
         size={18}
         color="textMuted"

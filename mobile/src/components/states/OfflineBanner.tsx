@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyleHook } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { MAX_HEADER_FONT_SCALE, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -18,7 +18,12 @@ export function OfflineBanner({ isInline = false }: { isInline?: boolean }) {
   return (
     <View role="status" aria-live="polite" style={[styles.banner, !isInline && styles.margins]}>
       <Icon name="cloud-offline-outline" size={20} color="onNotice" />
-      <AppText variant="label" color="onNotice" style={styles.message}>
+      <AppText
+        variant="label"
+        color="onNotice"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.message}
+      >
         {t('delivery.offline')}
       </AppText>
     </View>

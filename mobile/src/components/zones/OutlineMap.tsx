@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useStartCamera } from '../../hooks/contributions/useStartCamera';
+import { useStartCamera } from '../../hooks/useStartCamera';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocateDevice } from '../../hooks/useLocation';
 import type { useMapCamera } from '../../hooks/useMapCamera';

@@ -4,28 +4,29 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 
 import { useAccount } from '../../context/AccountContext';
-import type { CollectionDefinition } from '../../offline/recordStorage';
+import { CONTRIBUTION_DRAFT_COLLECTION, reconcilePhotoKeys } from '../../store/contributionDrafts';
+import type { ContributionFormValues } from '../../store/contributionDrafts';
 import { useFormDraft } from '../useFormDraft';
 import { useSchemaResolver } from '../useSchemaResolver';
 import { useCollection } from '../useStoredRecords';
 
-export type ContributionFormValues = z.input<typeof contributionInputSchema>;
 export type ContributionFormHandle = UseFormReturn<
   ContributionFormValues,
   unknown,
   ContributionInput
 >;
 
-const DRAFT_COLLECTION: CollectionDefinition<ContributionFormValues> = {
-  name: 'contributionDrafts',
-  isKeptAfterSignOut: true,
-};
-
-/** Changes to these fields are the user's work. The app can change the others by itself. */
-const AUTHORED_FIELD_NAMES = ['title', 'description', 'photoKeys'] as const;
+/** Choosing only a type or a project is not input that needs a draft or a confirmation. */
+const AUTHORED_FIELD_NAMES = [
+  'title',
+  'description',
+  'photoKeys',
+  'theme',
+  'lat',
+  'address',
+] as const;
 
 /** The form's state. It is stored under `draftId` as it changes, so it survives a killed app. */
 export function useContributionForm(
@@ -33,9 +34,18 @@ export function useContributionForm(
   initialValues: Partial<ContributionFormValues>,
 ) {
   const { t } = useTranslation(['contributions', 'common']);
-  const { outbox } = useAccount();
-  const drafts = useCollection(DRAFT_COLLECTION);
-  const [restoredDraft] = useState(() => drafts.getRecord(draftId));
+  const { outbox, photoLibrary } = useAccount();
+  const drafts = useCollection(CONTRIBUTION_DRAFT_COLLECTION);
+
+  const [restoredDraft] = useState(() => {
+    const storedDraft = drafts.getRecord(draftId);
+    const photoKeys = reconcilePhotoKeys(
+      storedDraft?.photoKeys ?? [],
+      initialValues.photoKeys ?? [],
+      photoLibrary.hasPhoto,
+    );
+    return storedDraft && { ...storedDraft, photoKeys };
+  });
 
   const form = useForm<ContributionFormValues, unknown, ContributionInput>({
     resolver: useSchemaResolver(contributionInputSchema, {

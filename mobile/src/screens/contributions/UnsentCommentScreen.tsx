@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DeliveryError } from '../../components/states/DeliveryError';
 import { usePlatform } from '../../context/PlatformContext';
-import { useEnqueueComment } from '../../hooks/contributions/useEnqueueComment';
+import { useEnqueueComment } from '../../hooks/comments/useEnqueueComment';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDiscardItem, useOutboxHold, useOutboxItem } from '../../hooks/useOutbox';

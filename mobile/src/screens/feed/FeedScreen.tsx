@@ -17,7 +17,7 @@ import { FeedHeader } from '../../components/feed/FeedHeader';
 import { JoinProjectView } from '../../components/feed/JoinProjectView';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { useNewFeedItems } from '../../hooks/contributions/useNewFeedItems';
+import { useNewFeedItems } from '../../hooks/feed/useNewFeedItems';
 import { useUnsentContributions } from '../../hooks/contributions/useUnsentContributions';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';

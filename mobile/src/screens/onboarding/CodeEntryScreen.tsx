@@ -82,6 +82,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
+          maxFontSizeMultiplier={1.5}
           onChangeText={verifyCompleteCode}
           style={styles.code}
         />

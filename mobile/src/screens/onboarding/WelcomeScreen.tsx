@@ -13,11 +13,13 @@ import { Wordmark } from '../../components/drawings/Wordmark';
 import { FieldError } from '../../components/forms/FieldError';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Screen } from '../../components/layout/Screen';
+import { StatusBarScrim } from '../../components/layout/StatusBarScrim';
 import { LanguageButton } from '../../components/onboarding/LanguageButton';
 import { LegalLinks } from '../../components/onboarding/LegalLinks';
 import { useSession } from '../../context/SessionContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLanguage } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { sizes, spacing } from '../../styles/tokens';
@@ -29,6 +31,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['onboarding', 'common', 'errors']);
   const { authClient } = useSession();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
 
   const { control, handleSubmit, setError, formState } = useForm({
@@ -56,7 +59,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.container, { paddingBottom: insets.bottom + spacing.sm }]}
       >
-        <View style={styles.hero}>
+        <View style={[styles.hero, isLargeText && styles.shortHero]}>
           <StreetDrawing crop="wide" />
           <View style={[styles.languageButton, { top: insets.top + spacing.sm }]}>
             <LanguageButton />
@@ -93,6 +96,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <LegalLinks />
         </View>
       </KeyboardAwareScrollView>
+      <StatusBarScrim />
     </Screen>
   );
 }
@@ -100,6 +104,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   hero: { flexGrow: 1, minHeight: 270 },
+  shortHero: { minHeight: 190 },
   languageButton: { position: 'absolute', right: spacing.lg },
   introduction: { gap: spacing.sm, padding: spacing.xl },
   form: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },

@@ -9,7 +9,7 @@ import { useDeleteCommentMutation, useModerateCommentMutation } from '../../stor
 import { commentKind } from '../../store/outbox/contributionKinds';
 import { useOutboxItem } from '../useOutbox';
 import { useOutboxItemActions } from '../useOutboxItemActions';
-import { useContentActions } from './useContentActions';
+import { useContentActions } from '../contributions/useContentActions';
 
 export function useCommentActions(comment: Comment, access: ProjectAccess): MenuAction[] {
   const { id, authorId } = comment;

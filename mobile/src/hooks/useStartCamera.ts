@@ -4,10 +4,10 @@ import {
   createZoneCamera,
   NEIGHBOURHOOD_ZOOM,
   OVERVIEW_CAMERA,
-} from '../../components/map/mapCameras';
-import type { MapCamera, MapInsets } from '../../platform/maps';
-import { useJoinedProjects } from '../useJoinedProjects';
-import { usePosition } from '../useLocation';
+} from '../components/map/mapCameras';
+import type { MapCamera, MapInsets } from '../platform/maps';
+import { useJoinedProjects } from './useJoinedProjects';
+import { usePosition } from './useLocation';
 
 /**
  * Returns where the map starts: at the user, or else on their project's zone. The camera also

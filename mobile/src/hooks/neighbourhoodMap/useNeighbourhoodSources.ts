@@ -14,7 +14,7 @@ import {
 import type { MapSource } from '../../platform/maps';
 import { useTheme } from '../../styles/theme';
 import { usePosition } from '../useLocation';
-import { useUnsentContributions } from './useUnsentContributions';
+import { useUnsentContributions } from '../contributions/useUnsentContributions';
 
 interface SourceOptions {
   type: ContributionType | null;
