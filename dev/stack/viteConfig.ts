@@ -14,25 +14,31 @@ const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
 /** Reanimated finds the dependencies of an animation through this Babel plugin. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: /\/(mobile\/src|react-native-zoom-toolkit)\/.*\.[jt]sx?$/,
-      code: 'react-native-reanimated',
+function createWorkletsPlugin(filePattern: RegExp): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: filePattern,
+        code: 'react-native-reanimated',
+      },
+      handler: async (code, filename) => {
+        const result = await transformAsync(code, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          retainLines: true,
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return { code: result?.code ?? code, map: null };
+      },
     },
-    handler: async (code, filename) => {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        retainLines: true,
-        plugins: ['react-native-worklets/plugin'],
-      });
-      return { code: result?.code ?? code, map: null };
-    },
-  },
-};
+  };
+}
+
+const appWorkletsPlugin = createWorkletsPlugin(/\/mobile\/src\/.*\.tsx?$/);
+/** This package publishes its worklets untransformed. */
+const packageWorkletsPlugin = createWorkletsPlugin(/\/react-native-zoom-toolkit\/.*\.js$/);
 
 /** Omits the proxy's error for the socket of a closed page. */
 async function createViteLogger(): Promise<Logger> {
@@ -59,7 +65,7 @@ export async function createViteConfig(linkHost: string): Promise<InlineConfig> 
     cacheDir: path.join(DATA_DIRECTORY, 'node_modules/.vite'),
     logLevel: 'warn',
     customLogger: await createViteLogger(),
-    plugins: [createReactPlugin(), workletsPlugin],
+    plugins: [createReactPlugin(), appWorkletsPlugin, packageWorkletsPlugin],
     define: { __DEV__: 'true', global: 'globalThis', LINK_HOST: JSON.stringify(linkHost) },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -68,7 +74,7 @@ export async function createViteConfig(linkHost: string): Promise<InlineConfig> 
     optimizeDeps: {
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
-        plugins: [workletsPlugin],
+        plugins: [packageWorkletsPlugin],
         resolve: { extensions: EXTENSIONS },
       },
     },

@@ -23,6 +23,9 @@ export function buildExportFileName(
   format: ExportFormat,
 ): string {
   // Upper case turns ß into SS.
-  const words = removeAccents(title).toUpperCase().match(/[A-Z0-9]+/g) ?? [];
+  const words =
+    removeAccents(title)
+      .toUpperCase()
+      .match(/[A-Z0-9]+/g) ?? [];
   return `${[...words, subject].join('-')}.${format}`.toLowerCase();
 }

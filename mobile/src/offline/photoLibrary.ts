@@ -31,6 +31,7 @@ export function createPhotoLibrary({ photoFiles, random }: Platform, storage: Re
 
   return {
     hasPhoto: (photoId: string) => photoIds.getRecord(photoId) !== undefined,
+    listPhotoIds: photoIds.listRecords,
     subscribe: photoIds.subscribe,
     importPhoto,
     deletePhoto,
