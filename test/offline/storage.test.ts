@@ -67,4 +67,16 @@ describe('query cache limits', () => {
 
     expect(evictedNames).toEqual(Array(5).fill('getMapContent'));
   });
+
+  test.each(['listJoinedProjects', 'listJoinedQuestionnaires'])(
+    'keeps %s when it is the oldest entry beyond the size limit',
+    endpointName => {
+      const essentialQuery = { endpointName, length: 5000, savedAtMs: -1 };
+      const largeQueries = ['getTrace', 'getProject', 'getPatterns', 'getMapContent'].flatMap(
+        name => buildQueries(name, 1, 800_000),
+      );
+
+      expect(selectEvictedQueries([essentialQuery, ...largeQueries])).toEqual([largeQueries[3]]);
+    },
+  );
 });

@@ -73,8 +73,19 @@ describe('account deletion', () => {
     platform.network.interceptRequests();
     await confirmDeletion();
 
-    await screen.findByText(/^Your account is closed/);
-    expect(listStorageKeys(platform, member)).toEqual([]);
+    await screen.findByText('This account is being deleted.');
+    await waitFor(() => expect(listStorageKeys(platform, member)).toEqual([]));
+  });
+
+  test('erases the data on the phone when the deletion was requested elsewhere', async () => {
+    const { platform, member } = await launchOnSettings();
+    await member.client.post('/me/deletion-request', { shouldDeleteContent: false });
+
+    await pressControl('radio', 'Dark');
+
+    await screen.findByText('This account is being deleted.');
+    await waitFor(() => expect(listStorageKeys(platform, member)).toEqual([]));
+    expect(screen.getByText('Send me a code')).toBeOnTheScreen();
   });
 
   test('shows "former member" on the contribution and comment to another user', async () => {

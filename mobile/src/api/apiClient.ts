@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@nabura/domain/time';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { Platform } from '../platform/platform';
+import { createEmitter } from '../platform/subscriptions';
 import { FailureError, hasFailureCode } from './failures';
 import { createHttpClient } from './httpClient';
 import type { TokenManager } from './tokenManager';
@@ -19,11 +20,20 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 
 export function createApiClient({ config, photoFiles }: Platform, tokens: TokenManager) {
   const httpClient = createHttpClient(config.apiUrl);
+  const accountDeletions = createEmitter<unknown>();
 
   async function sendWithToken<Result>(request: ApiRequest, accessToken: string): Promise<Result> {
     const headers = { Authorization: `Bearer ${accessToken}` };
-    const response = await httpClient.request<Result>({ ...request, headers });
-    return response.data;
+
+    try {
+      const response = await httpClient.request<Result>({ ...request, headers });
+      return response.data;
+    } catch (error) {
+      if (hasFailureCode(error, 'account_deleted')) {
+        accountDeletions.emit(error);
+      }
+      throw error;
+    }
   }
 
   async function sendRequest<Result>(request: ApiRequest): Promise<Result> {
@@ -55,5 +65,10 @@ export function createApiClient({ config, photoFiles }: Platform, tokens: TokenM
     return key;
   }
 
-  return { sendRequest, uploadPhoto };
+  return {
+    sendRequest,
+    uploadPhoto,
+    /** Reports the error of each request that the server refuses with `account_deleted`. */
+    subscribeToAccountDeletion: accountDeletions.subscribe,
+  };
 }

@@ -4,6 +4,7 @@ import { useToast } from '../components/common/ToastProvider';
 import { useAccount } from '../context/AccountContext';
 import { useGetMeQuery } from '../store/meApi';
 import { useListJoinedProjectsQuery } from '../store/projectsApi';
+import { useDeletedAccountSignOut } from './settings/useDeletedAccountSignOut';
 import { useProjectSubscription } from './useRealtime';
 
 /** Keeps the user and their projects current, and reports each choice that the server refuses. */
@@ -13,6 +14,7 @@ export function useAccountEffects(): void {
   const { data: joinedProjects = [] } = useListJoinedProjectsQuery();
 
   useGetMeQuery();
+  useDeletedAccountSignOut();
   useProjectSubscription(joinedProjects.map(project => project.id));
 
   useEffect(

@@ -11,6 +11,9 @@ const MAX_PAGE_COUNT = 2;
 const MAX_ENTRY_LENGTH = 900_000;
 const MAX_TOTAL_LENGTH = 3_000_000;
 
+/** Offline work depends on these. They rarely change, so by age they would be evicted first. */
+const ESSENTIAL_ENDPOINT_NAMES = ['listJoinedProjects', 'listJoinedQuestionnaires'];
+
 interface CachedQuery {
   cacheKey: string;
   endpointName: string;
@@ -54,7 +57,7 @@ export function selectEvictedQueries(queries: CachedQuery[]): CachedQuery[] {
     .map(query => {
       const rank = (entryCounts.get(query.endpointName) ?? 0) + 1;
       entryCounts.set(query.endpointName, rank);
-      return { query, rank };
+      return { query, rank: ESSENTIAL_ENDPOINT_NAMES.includes(query.endpointName) ? 0 : rank };
     })
     .sort((first, second) => first.rank - second.rank);
 

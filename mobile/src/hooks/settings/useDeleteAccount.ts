@@ -1,7 +1,6 @@
 import type { DeletionRequest } from '@nabura/domain/personalData';
 import { useTranslation } from 'react-i18next';
 
-import { hasFailureCode } from '../../api/failures';
 import { useToast } from '../../components/common/ToastProvider';
 import { useSheets } from '../../components/sheets/SheetProvider';
 import { useSession } from '../../context/SessionContext';
@@ -27,15 +26,7 @@ export function useDeleteAccount() {
       return;
     }
 
-    try {
-      await requestDeletion(request).unwrap();
-    } catch (error) {
-      // `account_deleted` answers the retry of a request whose response was lost.
-      if (!hasFailureCode(error, 'account_deleted')) {
-        throw error;
-      }
-    }
-
+    await requestDeletion(request).unwrap();
     await signOut({ shouldEraseData: true });
     showToast(t('deletion.done'));
   });

@@ -30,7 +30,7 @@ export interface OutboxKind<Payload = unknown> {
   /** See `OutboxItem.isChoice`. A choice is not listed on the Unsent screen. */
   category: OutboxCategory | 'choice';
   /** Returns the form that edits the unsent item. The form queues the same id again. */
-  getEditTarget?(item: OutboxItem<Payload>): RouteTarget;
+  getEditTarget?(item: OutboxItem<Payload>): RouteTarget | undefined;
   /** Returns the path that deletes what the item creates. See `retractionKind`. */
   getDeletionPath?(item: OutboxItem<Payload>): string | undefined;
   /** Sends `payload` and updates the cache before it resolves. Must be idempotent. */
