@@ -10,6 +10,7 @@ import { launchAsMember, listPinProperties, postContribution } from '../support/
 import { startEnvironment } from '../support/environment';
 import {
   enterText,
+  fireMapEvent,
   getMapSource,
   openTab,
   pressButton,
@@ -105,6 +106,23 @@ describe('Map', () => {
     const { project } = await launchAsMember({ locationPermission: 'denied' });
 
     await openTab('Map');
+
+    await waitFor(() =>
+      expect(screen.getByTestId('map').props.viewport.bounds).toEqual(
+        getZoneBoundingBox(project.zone),
+      ),
+    );
+  });
+
+  test('moves to the first joined project, also after the user has panned', async () => {
+    const { server, platform, project } = await createNeighbourhood();
+    const account = await createResident(server);
+    await launchApp(platform, { account, url: 'nabura://map', locationPermission: 'denied' });
+    await fireMapEvent('gestureStart');
+    await changeDevice(() => platform.links.emitUrl(`nabura://project/${project.id}`));
+    await pressButton('Join');
+
+    await pressButton('Back');
 
     await waitFor(() =>
       expect(screen.getByTestId('map').props.viewport.bounds).toEqual(

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 import { usePlatform } from '../context/PlatformContext';
 import type { OutboxKind } from '../store/outbox/outboxKind';
-import { useOutboxItem } from './useOutbox';
+import { useOutboxHold, useOutboxItem } from './useOutbox';
 import { useSubmitToOutbox } from './useSubmitToOutbox';
 
 /**
@@ -18,11 +18,7 @@ export function useImmutableSubmission<Payload>(
   const [id] = useState(usePlatform().random.createUuid);
   const unsentItem = useOutboxItem(kind, unsentItemId);
   const submitEntry = useSubmitToOutbox(kind);
-
-  useEffect(
-    () => (unsentItemId ? outbox.holdItem(unsentItemId) : undefined),
-    [outbox, unsentItemId],
-  );
+  useOutboxHold(unsentItemId);
 
   async function submitPayload(payload: Payload, title: string) {
     const outcome = await submitEntry({ id, title, payload });

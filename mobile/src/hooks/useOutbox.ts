@@ -67,9 +67,9 @@ export function useEnqueue<Payload>(kind: OutboxKind<Payload>) {
 }
 
 /** Keeps the item `id` unsent while a form edits it, since sending deletes its photo files. */
-export function useOutboxHold(id: string): void {
+export function useOutboxHold(id: string | undefined): void {
   const { outbox } = useAccount();
-  useEffect(() => outbox.holdItem(id), [outbox, id]);
+  useEffect(() => (id ? outbox.holdItem(id) : undefined), [outbox, id]);
 }
 
 /** Returns a function that discards an item, its draft, and any copy that the server stored. */

@@ -1,8 +1,6 @@
 import type { CreationKind } from '../store/outbox/creation';
-import { useEnqueue } from './useOutbox';
+import { useEnqueue, useOutboxHold } from './useOutbox';
 import { useSubmitToOutbox } from './useSubmitToOutbox';
-import { useEffect } from 'react';
-import { useAccount } from '../context/AccountContext';
 
 interface InputOrigin {
   /** The outbox item that the form edits. It is not sent until the form closes. */
@@ -16,15 +14,10 @@ export function useSubmitCreation<Input extends { id: string; title: string }>(
   kind: CreationKind<Input>,
   { unsentItemId, isRestored }: InputOrigin,
 ): (input: Input) => Promise<boolean> {
-  const { outbox } = useAccount();
   const enqueueEntry = useEnqueue(kind);
   const submitEntry = useSubmitToOutbox(kind);
   const isHeld = unsentItemId !== undefined;
-
-  useEffect(
-    () => (unsentItemId ? outbox.holdItem(unsentItemId) : undefined),
-    [outbox, unsentItemId],
-  );
+  useOutboxHold(unsentItemId);
 
   return async function submitCreation(input) {
     const payload = { input, isRevision: isHeld || isRestored };

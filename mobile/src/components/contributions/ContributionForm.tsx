@@ -11,8 +11,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { NEW_DRAFT_ID } from '../../store/contributionDrafts';
 import type { ContributionFormValues } from '../../store/contributionDrafts';
-import { Banner } from '../common/Banner';
 import { PillButton } from '../common/PillButton';
+import { RestoredDraftBanner } from '../forms/RestoredDraftBanner';
 import { SelectField } from '../forms/SelectField';
 import { FormContent } from '../layout/FormContent';
 import { PhotoField } from '../photos/PhotoField';
@@ -78,7 +78,7 @@ export function ContributionForm(props: ContributionFormProps) {
         <PillButton label={t('common:actions.save')} isLoading={isSaving} onPress={submitForm} />
       }
     >
-      {isRestored && <Banner icon="document-text-outline" title={t('form.draftRestored')} />}
+      {isRestored && <RestoredDraftBanner />}
       {!isEdit && <TypePicker value={type} onChange={changeType} />}
       {!isEdit && (
         <SelectField

@@ -1,9 +1,9 @@
 import { contributionInputSchema } from '@nabura/domain/contributions';
 import type { ContributionInput } from '@nabura/domain/contributions';
-import { useNavigation } from '@react-navigation/native';
 
 import { useContribution } from '../../hooks/contributions/useContribution';
 import { useUnsentContributions } from '../../hooks/contributions/useUnsentContributions';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useEnqueue, useOutboxHold } from '../../hooks/useOutbox';
 import { contributionKind, createContributionEntry } from '../../store/outbox/contributionKinds';
@@ -12,7 +12,7 @@ import { ContributionForm } from './ContributionForm';
 
 /** Edits a published contribution, or one that is still in the outbox. */
 export function EditContributionForm({ contributionId }: { contributionId: string }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const query = useContribution(contributionId);
   const projects = useJoinedProjects() ?? [];
   const enqueueContribution = useEnqueue(contributionKind);
@@ -33,7 +33,7 @@ export function EditContributionForm({ contributionId }: { contributionId: strin
           initialValues={contributionInputSchema.parse(contribution)}
           projects={projects}
           saveContribution={input => saveContribution(input, contribution.projectTitle)}
-          onSaved={() => navigation.goBack()}
+          onSaved={() => closeScreen()}
         />
       )}
     </QueryView>

@@ -3,12 +3,13 @@ import type { Position } from '@nabura/domain/geometry';
 import { canReactInProject } from '@nabura/domain/permissions';
 import type { Project } from '@nabura/domain/projects';
 import { isInsideZone } from '@nabura/domain/zones';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FailureError } from '../../api/failures';
 import { usePlatform } from '../../context/PlatformContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useEnsureMembership } from '../../hooks/useEnsureMembership';
 import { useEnqueue } from '../../hooks/useOutbox';
 import { contributionKind, createContributionEntry } from '../../store/outbox/contributionKinds';
@@ -29,7 +30,8 @@ interface NewContributionFormProps {
 
 export function NewContributionForm(props: NewContributionFormProps) {
   const { joinedProjects, projectId, type = 'idea', position } = props;
-  const navigation = useNavigation();
+  const { t } = useTranslation('feed');
+  const closeScreen = useCloseScreen();
   const [contributionId] = useState(usePlatform().random.createUuid);
   const enqueueContribution = useEnqueue(contributionKind);
   const ensureMembership = useEnsureMembership();
@@ -63,7 +65,11 @@ export function NewContributionForm(props: NewContributionFormProps) {
   }
 
   if (isLoading || !defaultProject) {
-    return <ScrollContent>{isLoading ? <DetailSkeleton /> : <JoinProjectView />}</ScrollContent>;
+    return (
+      <ScrollContent>
+        {isLoading ? <DetailSkeleton /> : <JoinProjectView message={t('join.hint')} />}
+      </ScrollContent>
+    );
   }
   return (
     <ContributionForm
@@ -82,7 +88,7 @@ export function NewContributionForm(props: NewContributionFormProps) {
       projects={projects}
       saveContribution={saveContribution}
       onSaved={savedId =>
-        navigation.dispatch(StackActions.replace('ContributionDetail', { contributionId: savedId }))
+        closeScreen({ name: 'ContributionDetail', params: { contributionId: savedId } })
       }
     />
   );

@@ -5,8 +5,14 @@ import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
 import { EmptyView } from '../states/EmptyView';
 
-/** Leads a user without a project to the Projects tab. `isCompact` fits above a list. */
-export function JoinProjectView({ isCompact = false }: { isCompact?: boolean }) {
+interface JoinProjectViewProps {
+  /** Fits above a list. */
+  isCompact?: boolean;
+  message: string;
+}
+
+/** Leads a user without a project to the Projects tab. */
+export function JoinProjectView({ isCompact = false, message }: JoinProjectViewProps) {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
 
@@ -19,7 +25,7 @@ export function JoinProjectView({ isCompact = false }: { isCompact?: boolean }) 
       <ListCard
         leading={<IconTile icon="people-outline" />}
         title={t('join.action')}
-        subtitle={t('join.hint')}
+        subtitle={message}
         onPress={openProjects}
       />
     );
@@ -27,7 +33,7 @@ export function JoinProjectView({ isCompact = false }: { isCompact?: boolean }) 
   return (
     <EmptyView
       title={t('join.title')}
-      message={t('join.message')}
+      message={message}
       action={{ label: t('join.action'), onPress: openProjects }}
     />
   );

@@ -58,7 +58,6 @@ function createLikeCountLayer({ colors }: Theme): MapLayer {
       'text-field': ['to-string', ['get', 'likeCount']],
       'text-size': 14,
       'text-offset': [0, 0.8],
-      'text-allow-overlap': true,
     },
     paint: { 'text-color': colors.background },
   };

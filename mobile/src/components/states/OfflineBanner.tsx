@@ -16,7 +16,7 @@ export function OfflineBanner({ isInline = false }: { isInline?: boolean }) {
     return null;
   }
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, !isInline && styles.margins]}>
+    <View role="status" style={[styles.banner, !isInline && styles.margins]}>
       <Icon name="cloud-offline-outline" size={20} color="onNotice" />
       <AppText
         variant="label"

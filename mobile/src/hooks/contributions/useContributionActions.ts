@@ -9,6 +9,7 @@ import {
   useDeleteContributionMutation,
   useModerateContributionMutation,
 } from '../../store/contributionsApi';
+import { useCloseScreen } from '../useCloseScreen';
 import { useDiscardItem } from '../useOutbox';
 import { useContentActions } from './useContentActions';
 
@@ -20,6 +21,7 @@ export function useContributionActions(
   const { t } = useTranslation(['contributions', 'common']);
   const navigation = useNavigation();
   const { userId } = useAccount();
+  const closeScreen = useCloseScreen();
   const discardItem = useDiscardItem();
   const [deleteContribution] = useDeleteContributionMutation();
   const [moderateContribution] = useModerateContributionMutation();
@@ -33,7 +35,7 @@ export function useContributionActions(
       if (isPublished) {
         await deleteContribution(id).unwrap();
       }
-      navigation.goBack();
+      closeScreen();
       await discardItem(id);
     },
   });

@@ -11,6 +11,7 @@ import { FormContent } from '../../components/layout/FormContent';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import type { ScreenProps } from '../../navigation/routeTypes';
@@ -25,9 +26,10 @@ const COMMON_REASONS = [
   'offTopic',
 ] as const;
 
-export function HideContentScreen({ route, navigation }: ScreenProps<'HideContent'>) {
+export function HideContentScreen({ route }: ScreenProps<'HideContent'>) {
   const { subjectType, subjectId } = route.params;
   const { t } = useTranslation('contributions');
+  const closeScreen = useCloseScreen();
   const { showToast } = useToast();
   const [moderateContribution] = useModerateContributionMutation();
   const [moderateComment] = useModerateCommentMutation();
@@ -50,7 +52,7 @@ export function HideContentScreen({ route, navigation }: ScreenProps<'HideConten
 
       showToast(t('moderation.hiddenToast'));
       allowRemoval();
-      navigation.goBack();
+      closeScreen();
     }),
   );
 

@@ -11,6 +11,7 @@ import { DeliveryError } from '../../components/states/DeliveryError';
 import { usePlatform } from '../../context/PlatformContext';
 import { useEnqueueComment } from '../../hooks/comments/useEnqueueComment';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDiscardItem, useOutboxHold, useOutboxItem } from '../../hooks/useOutbox';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
@@ -19,9 +20,10 @@ import { commentKind } from '../../store/outbox/contributionKinds';
 
 const unsentCommentSchema = commentSchema.pick({ contributionId: true, body: true });
 
-export function UnsentCommentScreen({ route, navigation }: ScreenProps<'UnsentComment'>) {
+export function UnsentCommentScreen({ route }: ScreenProps<'UnsentComment'>) {
   const { commentId } = route.params;
   const { t } = useTranslation(['contributions', 'common']);
+  const closeScreen = useCloseScreen();
   const { random } = usePlatform();
   const item = useOutboxItem(commentKind, commentId);
   const enqueueComment = useEnqueueComment();
@@ -41,7 +43,7 @@ export function UnsentCommentScreen({ route, navigation }: ScreenProps<'UnsentCo
       await enqueueComment({ ...comment, id: random.createUuid() });
       await discardItem(commentId);
       allowRemoval();
-      navigation.goBack();
+      closeScreen();
     }),
   );
 

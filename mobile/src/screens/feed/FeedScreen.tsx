@@ -84,11 +84,13 @@ export function FeedScreen() {
           renderItem={renderFeedItem}
           getItemType={getItemType}
           maintainVisibleContentPosition={SCROLL_POSITION_BEHAVIOR}
-          ListHeaderComponent={hasNoProject && hasItems ? <JoinProjectView isCompact /> : null}
+          ListHeaderComponent={
+            hasNoProject && hasItems ? <JoinProjectView isCompact message={t('join.hint')} /> : null
+          }
           skeleton={<ContributionListSkeleton />}
           emptyView={
             hasNoProject ? (
-              <JoinProjectView />
+              <JoinProjectView message={t('join.message')} />
             ) : (
               <FeedEmptyView type={type} onShowAll={() => setType(null)} />
             )
