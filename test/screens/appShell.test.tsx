@@ -1,10 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createContribution } from '../factories/contributions';
-import { changeDevice } from '../support/app';
-import { launchAsMember, launchOnContribution } from '../support/contributionSteps';
+import { buildQuestion } from '../factories/questionnaires';
+import { changeDevice, restartApp } from '../support/app';
+import {
+  launchAsMember,
+  launchOnContribution,
+  openContributionForm,
+} from '../support/contributionSteps';
 import { runAfterTest } from '../support/environment';
-import { openTab, pressButton } from '../support/interactions';
+import { enterText, openTab, pressButton } from '../support/interactions';
+import { launchOnQuestionnaire } from '../support/questionnaireSteps';
 
 describe('a link while a contribution is open', () => {
   function openContributionLink(platform, contribution) {
@@ -59,6 +65,60 @@ describe('a render error', () => {
     await pressButton('Restart');
 
     expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+  });
+});
+
+describe('photo files after a restart', () => {
+  async function choosePhoto() {
+    await pressButton('Choose');
+    await screen.findByText('1 of 5');
+  }
+
+  test('an avatar that was never saved is deleted', async () => {
+    const { platform } = await launchAsMember();
+    await openTab('Me');
+    await pressButton(/Edit profile/);
+    await pressButton('Add a photo');
+    await pressButton('Choose a photo');
+    await waitFor(() => expect(platform.photoFiles.storedFiles.size).toBe(1));
+
+    await restartApp(platform);
+
+    await waitFor(() => expect(platform.photoFiles.storedFiles.size).toBe(0));
+  });
+
+  test('the photo of a contribution draft stays', async () => {
+    const { platform } = await launchAsMember();
+    await openContributionForm();
+    await choosePhoto();
+
+    await restartApp(platform);
+
+    expect(platform.photoFiles.storedFiles.size).toBe(1);
+  });
+
+  test('the photo of a response draft stays', async () => {
+    const questions = [buildQuestion('photo')];
+    const { platform } = await launchOnQuestionnaire('member', { questions });
+    await pressButton('Start');
+    await choosePhoto();
+
+    await restartApp(platform);
+
+    expect(platform.photoFiles.storedFiles.size).toBe(1);
+  });
+
+  test('the photo of an unsent contribution stays', async () => {
+    const { platform } = await launchAsMember();
+    await changeDevice(() => platform.network.setOnline(false));
+    await openContributionForm();
+    await enterText('Title', 'A bench here');
+    await choosePhoto();
+    await pressButton('Save');
+
+    await restartApp(platform);
+
+    expect(platform.photoFiles.storedFiles.size).toBe(1);
   });
 });
 

@@ -4,6 +4,7 @@ import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
 import { useContributionEvents } from '../hooks/contributions/useContributionEvents';
 import { useAccountEffects } from '../hooks/useAccountEffects';
+import { useUnusedPhotoDeletion } from '../hooks/useUnusedPhotoDeletion';
 import { LegalDocumentScreen } from '../screens/onboarding/LegalDocumentScreen';
 import { accountScreens } from './accountRoutes';
 import { activityScreens, useActivityEffects } from './activityRoutes';
@@ -24,6 +25,7 @@ function SignedInEffects() {
   useContributionEvents();
   useQuestionnaireEffects();
   useTraceEffects();
+  useUnusedPhotoDeletion();
   return null;
 }
 

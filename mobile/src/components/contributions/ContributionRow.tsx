@@ -2,8 +2,8 @@ import type { ContributionSummary } from '@nabura/domain/contributions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useLike } from '../../hooks/contributions/useLike';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { joinFacts } from '../../i18n/formatters';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';

@@ -7,9 +7,9 @@ import type { MenuAction } from '../../components/sheets/MenuSheet';
 import { useAccount } from '../../context/AccountContext';
 import { useDeleteCommentMutation, useModerateCommentMutation } from '../../store/commentsApi';
 import { commentKind } from '../../store/outbox/contributionKinds';
+import { useContentActions } from '../contributions/useContentActions';
 import { useOutboxItem } from '../useOutbox';
 import { useOutboxItemActions } from '../useOutboxItemActions';
-import { useContentActions } from '../contributions/useContentActions';
 
 export function useCommentActions(comment: Comment, access: ProjectAccess): MenuAction[] {
   const { id, authorId } = comment;

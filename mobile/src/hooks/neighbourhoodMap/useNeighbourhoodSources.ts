@@ -13,8 +13,8 @@ import {
 } from '../../components/neighbourhoodMap/pinSources';
 import type { MapSource } from '../../platform/maps';
 import { useTheme } from '../../styles/theme';
-import { usePosition } from '../useLocation';
 import { useUnsentContributions } from '../contributions/useUnsentContributions';
+import { usePosition } from '../useLocation';
 
 interface SourceOptions {
   type: ContributionType | null;
