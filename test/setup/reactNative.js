@@ -16,6 +16,9 @@ jest.mock(
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 
+// In development React captures a stack for each element, and Jest sets its depth to 100.
+Error.stackTraceLimit = 5;
+
 // Responses from the fake server arrive at any time, so their renders cannot be inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
