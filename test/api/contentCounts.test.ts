@@ -105,6 +105,22 @@ describe('stored counts', () => {
     expect((await readContribution(member, idea)).likeCount).toBe(0);
   });
 
+  test('survive concurrent deletions by users who commented on each other', async () => {
+    const fixtures = await createMany(8, () => createIsolatedProject(server));
+    const ideas = await Promise.all(fixtures.map(fixture => fixture.postContribution()));
+    await Promise.all(
+      fixtures.flatMap(({ member }) => ideas.map(idea => createComment(member, idea))),
+    );
+
+    const responses = await Promise.all(
+      fixtures.map(({ member }) =>
+        member.client.post('/me/deletion-request', { shouldDeleteContent: true }),
+      ),
+    );
+
+    expect(responses.map(response => response.status)).toEqual(Array(8).fill(200));
+  });
+
   test('rank the popular contributions of a bbox that holds thousands', async () => {
     const { project, member } = await createIsolatedProject(server);
     const rows = await server.queryRows(

@@ -24,6 +24,7 @@ export async function requestDeletion(
   const deletionRequestedAt = getTimestamp(clock);
 
   await runTransaction(async ({ comments, contributions, erasure, jobs, sessions }) => {
+    await contributions.lockUserContent(userId);
     await erasure.markAccount(userId, request, deletionRequestedAt);
     if (request.shouldDeleteContent) {
       await contributions.deleteByAuthor(userId, deletionRequestedAt);
@@ -56,7 +57,8 @@ export async function eraseAccounts(dependencies: Dependencies): Promise<number>
   const accounts = await dependencies.repositories.erasure.listMarkedAccounts();
 
   for (const { userId, shouldDeleteContent } of accounts) {
-    await dependencies.runTransaction(async ({ erasure, photos }) => {
+    await dependencies.runTransaction(async ({ contributions, erasure, photos }) => {
+      await contributions.lockUserContent(userId);
       await erasure.closeProjectsOfLastOrganiser(userId);
       if (shouldDeleteContent) {
         await erasure.deleteComments(userId);
