@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
@@ -7,6 +6,7 @@ import { SECOND_MS } from '@nabura/domain/time';
 
 import { createApp } from './createApp';
 import type { ServerDependencies } from './createDependencies';
+import { createHttpServer } from './createHttpServer';
 import { startListener } from './database/listener';
 import { assertMigrated } from './database/migrationStatus';
 import { JOBS } from './jobs/jobList';
@@ -69,7 +69,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, jobQueue } = dependencies;
   const hub = createSocketHub(dependencies);
-  const httpServer = createServer(
+  const httpServer = createHttpServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createApp(dependencies),
   );
