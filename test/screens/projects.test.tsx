@@ -76,7 +76,7 @@ describe('the Projects tab', () => {
       locationPermission: 'blocked',
     });
 
-    await enterText('Search projects by name', 'cite');
+    await enterText('Search by name', 'cite');
     await changeDevice(() => clock.advanceTime(DEBOUNCE_DELAY_MS));
 
     expect(await screen.findByText(DISTANT_PROJECT.title)).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('the Projects tab', () => {
     await createContribution(member, project, { title: 'A bench by the lock' });
     await openProjectsTabAt(platform, visitor, PROJECT_CENTER);
 
-    await pressButton('Robin Visser');
+    await pressButton('Robin');
 
     expect(await screen.findByText('A bench by the lock')).toBeOnTheScreen();
   });

@@ -12,6 +12,8 @@ export const scenarios: Scenario[] = [
     run: async ({ t, capture, openLink, scrollToText, tapControl }) => {
       await openLink(`${PROJECT_URL}/overview`);
       await capture('Overview');
+      await scrollToText(t('moderation:overview.activity'));
+      await capture('Overview, activity');
       await scrollToText(t('moderation:overview.topIdeas'));
       await capture('Overview, ideas');
 

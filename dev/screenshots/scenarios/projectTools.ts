@@ -94,6 +94,10 @@ export const scenarios: Scenario[] = [
       await tapControl(t('actions.done'));
       await fillField(t('projects:form.title'), 'A livelier harbour');
       await capture('New project, complete');
+      await phone.launchApp();
+      await tapControl(t('tabs.Projects'));
+      await tapControl(t('projects:form.create'));
+      await capture('New project, restored');
       await phone.setDeviceState({ isOnline: false });
       await tapControl(t('projects:form.create'));
       await capture('New project, waiting to send');

@@ -9,6 +9,7 @@ import { joinFacts } from '../../i18n/formatters';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export function AttendeeRow({ attendee }: { attendee: Omit<Attendee, 'updatedAt'> }) {
   const { t } = useTranslation(['events', 'common']);
@@ -16,16 +17,21 @@ export function AttendeeRow({ attendee }: { attendee: Omit<Attendee, 'updatedAt'
   const name = usePersonName(attendee);
   const isCurrentUser = attendee.id === useAccount().userId;
   const tone = attendee.answer === 'going' ? 'brand' : 'neutral';
+  const answerLabel = t(`attendees.${attendee.answer}`);
+  const isLargeText = useIsLargeText();
+
+  const badge = (
+    <View>
+      <Badge tone={tone} label={answerLabel} />
+    </View>
+  );
 
   return (
     <ListRow
       title={joinFacts(name, isCurrentUser && t('common:person.you'))}
+      subtitle={isLargeText ? answerLabel : undefined}
       leading={<Avatar person={attendee} />}
-      trailing={
-        <View>
-          <Badge tone={tone} label={t(`attendees.${attendee.answer}`)} />
-        </View>
-      }
+      trailing={!isLargeText && badge}
       onPress={() => navigation.navigate('PersonProfile', { userId: attendee.id })}
     />
   );

@@ -44,7 +44,7 @@ export const EventCard = memo(function EventCardContent(props: { event: EventSum
               showsCount && t('goingCount', { count: event.goingCount }),
             )}
           </AppText>
-          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
             {event.placeName}
           </AppText>
         </View>

@@ -10,6 +10,9 @@ import { AppText } from '../common/AppText';
 
 const MAX_BAR_HEIGHT = 112;
 
+/** A count must fit the width of its bar. */
+const MAX_COUNT_FONT_SCALE = 1.3;
+
 function countActivity(week: WeeklyActivity): number {
   return week.contributionCount + week.commentCount;
 }
@@ -52,6 +55,7 @@ export function WeeklyActivityChart({ weeks }: { weeks: WeeklyActivity[] }) {
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
               >
                 {formatNumber(countActivity(week))}
               </AppText>
@@ -100,7 +104,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   contributions: { backgroundColor: colors.link },
   comments: { backgroundColor: colors.link, opacity: 0.45 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  axis: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: spacing.xs },

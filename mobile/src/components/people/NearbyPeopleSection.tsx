@@ -21,7 +21,6 @@ function PersonButton({ person }: { person: Person }) {
 
   return (
     <Touchable
-      aria-label={person.displayName}
       onPress={() => navigation.navigate('PersonProfile', { userId: person.id })}
       style={styles.person}
     >

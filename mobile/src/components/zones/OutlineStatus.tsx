@@ -4,13 +4,18 @@ import {
   ZONE_MIN_AREA_M2,
 } from '@nabura/domain/zoneRules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OutlineEditor } from '../../hooks/zones/useOutlineEditor';
-import { spacing } from '../../styles/tokens';
+import { spacing, typography } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../forms/FieldError';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+
+/** Room for the longest hint, so that the map does not move between two taps. */
+const RESERVED_LINE_COUNTS = { normalText: 3, largeText: 4 };
+const MAX_FONT_SCALE = 2;
 
 interface OutlineStatusProps {
   editor: OutlineEditor;
@@ -31,6 +36,9 @@ function selectHint({ editor, areCornersHidden }: OutlineStatusProps) {
 export function OutlineStatus(props: OutlineStatusProps) {
   const { t } = useTranslation('projects');
   const { formatNumber } = useFormatters();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const lineCount = RESERVED_LINE_COUNTS[useIsLargeText() ? 'largeText' : 'normalText'];
+  const minHeight = lineCount * typography.secondary.lineHeight * fontScale + 2 * spacing.xs;
   const { violation, selectedPath } = props.editor;
 
   const limits = {
@@ -40,7 +48,7 @@ export function OutlineStatus(props: OutlineStatusProps) {
   };
 
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, { minHeight }]}>
       {violation && !selectedPath ? (
         <FieldError message={t(`zone.violations.${violation.rule}`, limits)} />
       ) : (
@@ -53,10 +61,8 @@ export function OutlineStatus(props: OutlineStatusProps) {
 }
 
 const styles = StyleSheet.create({
-  // Has room for three lines, so that the map does not move between two taps.
   status: {
     justifyContent: 'center',
-    minHeight: 68,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },

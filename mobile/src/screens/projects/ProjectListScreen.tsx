@@ -89,7 +89,7 @@ export function ProjectListScreen() {
         <CreateProjectButton />
       </TabHeader>
       <View style={styles.search}>
-        <SearchBox placeholder={t('list.search')} value={typedText} onChangeText={setTypedText} />
+        <SearchBox placeholder={t('searchByName')} value={typedText} onChangeText={setTypedText} />
       </View>
       <PagedList
         key={searchText ? 'search' : 'nearby'}

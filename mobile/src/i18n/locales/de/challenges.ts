@@ -65,7 +65,7 @@ export const challenges = {
   form: {
     createTitle: 'Neue Challenge',
     editTitle: 'Challenge bearbeiten',
-    titlePlaceholder: 'Trage 5 Lieblingsorte ein',
+    titlePlaceholder: 'Fünf Lieblingsorte',
     metric: 'Was zählt',
     target: 'Ziel pro Person',
     targetError: 'Gib eine ganze Zahl von 1 bis {{limit}} ein',

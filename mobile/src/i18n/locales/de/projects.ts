@@ -1,6 +1,5 @@
 export const projects = {
   list: {
-    search: 'Projekt nach Namen suchen',
     joined: 'Deine Projekte',
     nearby: 'In der Nähe',
     insideZone: 'vor\u00A0Ort',
@@ -99,7 +98,7 @@ export const projects = {
     newTitle: 'Neues Projekt',
     editTitle: 'Projekt bearbeiten',
     title: 'Projektname',
-    titlePlaceholder: 'Eine grünere Hauptstraße',
+    titlePlaceholder: 'Eine grünere Straße',
     description: 'Beschreibung',
     descriptionPlaceholder: 'Worum geht es, und was passiert mit den Beiträgen?',
     professional: 'Professionelles Projekt',

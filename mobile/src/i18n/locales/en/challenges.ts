@@ -65,7 +65,7 @@ export const challenges = {
   form: {
     createTitle: 'New challenge',
     editTitle: 'Edit challenge',
-    titlePlaceholder: 'Map 5 favourite places',
+    titlePlaceholder: 'Five favourite places',
     metric: 'What counts',
     target: 'Goal per person',
     targetError: 'Enter a whole number from 1 to {{limit}}',

@@ -1,6 +1,5 @@
 export const projects = {
   list: {
-    search: 'Search projects by name',
     joined: 'Your projects',
     nearby: 'Nearby',
     insideZone: 'you’re\u00A0here',

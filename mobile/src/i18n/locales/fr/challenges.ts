@@ -66,7 +66,7 @@ export const challenges = {
   form: {
     createTitle: 'Nouveau défi',
     editTitle: 'Modifier le défi',
-    titlePlaceholder: 'Cartographiez 5 lieux préférés',
+    titlePlaceholder: 'Cinq lieux préférés',
     metric: 'Ce qui compte',
     target: 'Objectif par personne',
     targetError: 'Saisissez un nombre entier de 1 à {{limit}}',

@@ -1,6 +1,5 @@
 export const projects = {
   list: {
-    search: 'Chercher un projet par nom',
     joined: 'Vos projets',
     nearby: 'À proximité',
     insideZone: 'vous\u00A0y\u00A0êtes',
@@ -99,7 +98,7 @@ export const projects = {
     newTitle: 'Nouveau projet',
     editTitle: 'Modifier le projet',
     title: 'Nom du projet',
-    titlePlaceholder: 'Une grand-rue plus verte',
+    titlePlaceholder: 'Une rue plus verte',
     description: 'Description',
     descriptionPlaceholder: 'De quoi s’agit-il, et que ferez-vous des contributions\u00A0?',
     professional: 'Projet professionnel',

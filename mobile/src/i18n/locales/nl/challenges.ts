@@ -67,7 +67,7 @@ export const challenges = {
   form: {
     createTitle: 'Nieuwe uitdaging',
     editTitle: 'Uitdaging bewerken',
-    titlePlaceholder: 'Zet 5 favoriete plekken op de kaart',
+    titlePlaceholder: 'Vijf favoriete plekken',
     metric: 'Wat telt mee',
     target: 'Doel per persoon',
     targetError: 'Vul een heel getal in van 1 tot en met {{limit}}',

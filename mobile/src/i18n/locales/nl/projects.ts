@@ -1,6 +1,5 @@
 export const projects = {
   list: {
-    search: 'Zoek projecten op naam',
     joined: 'Jouw projecten',
     nearby: 'In de buurt',
     insideZone: 'je\u00A0bent\u00A0hier',
@@ -98,7 +97,7 @@ export const projects = {
     newTitle: 'Nieuw project',
     editTitle: 'Project bewerken',
     title: 'Projectnaam',
-    titlePlaceholder: 'Een groenere dorpsstraat',
+    titlePlaceholder: 'Een groenere straat',
     description: 'Beschrijving',
     descriptionPlaceholder: 'Waar gaat het over, en wat doe je met ieders inbreng?',
     professional: 'Professioneel project',
