@@ -1,21 +1,15 @@
 import { z } from 'zod';
 
 import { boundingBoxParameterSchema, latitudeSchema, longitudeSchema } from './geometry';
-import { measureSpanDegrees } from './map';
 import { traceModeSchema, tripPurposeSchema } from './traces';
-import { describeRule } from './validation';
 
 /** A cell, its feeling and each of its purposes are shown only for this many different people. */
 export const PATTERN_MIN_PERSON_COUNT = 3;
 /** `GET /patterns` returns this many cells at most, the busiest first. */
 export const PATTERN_MAX_CELL_COUNT = 5000;
-export const PATTERN_MAX_SPAN_DEGREES = 2;
 
 export const patternQuerySchema = z.object({
-  bbox: boundingBoxParameterSchema.refine(
-    bbox => measureSpanDegrees(bbox) <= PATTERN_MAX_SPAN_DEGREES,
-    describeRule('boundingBoxSpan', `must span at most ${PATTERN_MAX_SPAN_DEGREES} degrees`),
-  ),
+  bbox: boundingBoxParameterSchema,
   mode: traceModeSchema.optional(),
 });
 export type PatternQuery = z.infer<typeof patternQuerySchema>;

@@ -35,11 +35,16 @@ export function countPoints(segments: readonly (readonly unknown[])[]): number {
 
 const segmentSchema = z
   .array(tracePointSchema)
-  .min(2)
+  .min(1)
   .refine(
     points => points.every((point, index) => point.t >= (points[index - 1] ?? point).t),
     describeRule('pointOrder', 'must list its points in order of t'),
   );
+
+/** Trimming can leave one point between two gaps, which has no length and forms no line. */
+function omitIsolatedPoints(segments: TraceSegment[]): TraceSegment[] {
+  return segments.filter(segment => segment.length > 1);
+}
 
 /** Counts first, so that an oversized trace is refused before its points are parsed. */
 const segmentsSchema = z
@@ -49,7 +54,7 @@ const segmentsSchema = z
     describeRule('tooManyPoints', `must have at most ${TRACE_MAX_POINT_COUNT} points`),
   )
   .max(TRACE_MAX_POINT_COUNT / 2)
-  .pipe(z.array(segmentSchema).min(1));
+  .pipe(z.array(segmentSchema).overwrite(omitIsolatedPoints).min(1));
 
 /** Body of `PUT /traces/:id`. */
 export const traceContentSchema = z.object({
@@ -57,7 +62,6 @@ export const traceContentSchema = z.object({
   segments: segmentsSchema,
   tripAnswer: tripAnswerSchema.nullable().default(null),
 });
-export type TraceContent = z.infer<typeof traceContentSchema>;
 
 export const traceInputSchema = traceContentSchema.extend({ id: idSchema });
 export type TraceInput = z.infer<typeof traceInputSchema>;

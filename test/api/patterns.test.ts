@@ -148,7 +148,17 @@ describeBothStores('pattern cells', server => {
     expect(southernmostLatitude).toBeCloseTo(movePosition(start, 500).lat, 3);
   });
 
-  test.each(['5,52,6', '6,52,5,53', '0,40,10,50'])('refuses the bbox "%s"', async bbox => {
+  test('returns the cells in a bbox that covers several countries', async () => {
+    const { addTraces, readCells } = await createArea(server);
+    const [{ account }] = await addTraces([{}, {}, {}]);
+    const [expectedCell] = await readCells();
+
+    const { features } = await readBody(account.client.get('/patterns', { bbox: '-5,42,15,55' }));
+
+    expect(features).toContainEqual(expectedCell);
+  });
+
+  test.each(['5,52,6', '6,52,5,53'])('refuses the bbox "%s"', async bbox => {
     const { client } = await createResident(server);
 
     expectInvalidField(await client.get('/patterns', { bbox }), 'bbox');

@@ -46,6 +46,17 @@ describeBothStores('traces', server => {
     expect(trace.distanceM).toBe(15);
   });
 
+  test('accepts a trace that has an isolated point, and omits that point', async () => {
+    const segment = buildSegment();
+    const line = segment.slice(5);
+
+    const trace = await createTrace(await createResident(server), {
+      segments: [segment.slice(0, 1), line],
+    });
+
+    expect(trace.segments).toEqual([line]);
+  });
+
   test('returns a trace with its trip answer to its owner', async () => {
     const owner = await createResident(server);
     const tripAnswer = { purpose: 'school', feeling: 2, note: "Café '); DROP TABLE traces; 🚲" };
@@ -153,7 +164,7 @@ describeBothStores('traces', server => {
     ['mode', { mode: 'drive' }],
     ['segments', { segments: [] }],
     ['segments', { segments: [Array(TRACE_MAX_POINT_COUNT + 1).fill(0)] }],
-    ['segments.0', { segments: [[firstPoint]] }],
+    ['segments', { segments: [[firstPoint]] }],
     ['segments.0', { segments: [[secondPoint, firstPoint]] }],
     ['segments.0.1', { segments: [[firstPoint, null]] }],
     ['segments.0.1.lat', { segments: [[firstPoint, { ...secondPoint, lat: 91 }]] }],
