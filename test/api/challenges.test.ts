@@ -127,6 +127,16 @@ describeBothStores('challenges', server => {
         participantCount: 0,
       });
     });
+
+    test('cannot be ended in a closed project', async () => {
+      const fixture = await createProjectWithChallenge(server);
+      await joinChallenge(fixture.member, fixture.challenge);
+      await setProjectStatus(fixture, 'closed');
+
+      const response = await fixture.member.client.delete(`${fixture.path}/participation`);
+
+      expectError(response, 'project_closed');
+    });
   });
 
   describe('progress', () => {

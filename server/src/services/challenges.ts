@@ -17,6 +17,7 @@ import { applyActivityUpdate, publishActivity } from './activities';
 import {
   assertCanEditProject,
   assertCanParticipateInProject,
+  assertCanReactInProject,
   assertCanReadProject,
   assertFound,
 } from './assertions';
@@ -145,11 +146,16 @@ export function joinChallenge(
   });
 }
 
+/** A former participant can repeat the request even after the project has closed. */
 export async function leaveChallenge(
   dependencies: Dependencies,
   userId: string,
   id: string,
 ): Promise<void> {
-  await getChallenge(dependencies, userId, id);
+  const challenge = await getChallenge(dependencies, userId, id);
+  if (challenge.isParticipating) {
+    assertCanReactInProject(challenge.projectAccess);
+  }
+
   await dependencies.repositories.challenges.deleteParticipation(id, userId);
 }
