@@ -24,7 +24,6 @@ export const editableEventSchema = positionSchema.extend({
   startsAt: timestampSchema,
   endsAt: timestampSchema,
 });
-export type EditableEvent = z.infer<typeof editableEventSchema>;
 
 export const eventInputSchema = editableEventSchema
   .extend({
@@ -72,7 +71,7 @@ export type ProjectEvent = z.infer<typeof eventSchema>;
 export const eventListQuerySchema = pageQuerySchema.extend(optionalPositionQuerySchema.shape);
 export type EventListQuery = z.infer<typeof eventListQuerySchema>;
 
-export const eventTimeframeSchema = z.enum(['upcoming', 'past']);
+const eventTimeframeSchema = z.enum(['upcoming', 'past']);
 export type EventTimeframe = z.infer<typeof eventTimeframeSchema>;
 
 /** Query of `GET /projects/:id/events` and `GET /me/events`. */
@@ -81,12 +80,15 @@ export const eventTimeframeQuerySchema = pageQuerySchema.extend({
 });
 export type EventTimeframeQuery = z.infer<typeof eventTimeframeQuerySchema>;
 
-/** `GET /events/:id/attendees` lists "going" before "maybe", each in the order of answering. */
 export const attendeeSchema = personSchema.extend({
   answer: rsvpAnswerSchema.exclude(['no']),
   updatedAt: timestampSchema,
 });
 export type Attendee = z.infer<typeof attendeeSchema>;
+
+/** An item of `GET /events/:id/attendees`: "going" before "maybe", each in order of answering. */
+export const attendeeRsvpSchema = attendeeSchema.extend({ eventId: idSchema, userId: idSchema });
+export type AttendeeRsvp = z.infer<typeof attendeeRsvpSchema>;
 
 /** An event accepts RSVPs until it ends or is cancelled. */
 export function isEventOpen(event: EventSummary, nowMs: number): boolean {

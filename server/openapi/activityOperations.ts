@@ -5,7 +5,7 @@ import {
   challengeUpdateSchema,
 } from '@nabura/domain/challenges';
 import {
-  attendeeSchema,
+  attendeeRsvpSchema,
   eventInputSchema,
   eventListQuerySchema,
   eventSchema,
@@ -61,7 +61,7 @@ export const ACTIVITY_OPERATIONS: Operations = {
   'GET /events/:id/attendees': {
     summary: 'List attendees',
     query: pageQuerySchema,
-    response: createPageSchema(attendeeSchema),
+    response: createPageSchema(attendeeRsvpSchema),
   },
   'GET /me/challenges': {
     summary: 'List my challenges',

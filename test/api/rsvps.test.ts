@@ -19,6 +19,8 @@ describeBothStores('RSVPs', server => {
     expect(await readAllPages(member.client, `${path}/attendees`)).toEqual([
       {
         id: resident.user.id,
+        userId: resident.user.id,
+        eventId: event.id,
         displayName: 'Sanne',
         avatarUrl: null,
         answer: 'going',

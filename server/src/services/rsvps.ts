@@ -1,5 +1,5 @@
 import { isEventOpen, rsvpAnswerSchema } from '@nabura/domain/events';
-import type { Attendee, ProjectEvent, RsvpAnswer } from '@nabura/domain/events';
+import type { AttendeeRsvp, ProjectEvent, RsvpAnswer } from '@nabura/domain/events';
 import type { Page, PageQuery } from '@nabura/domain/pagination';
 
 import { getTimestamp } from '../clock';
@@ -16,11 +16,12 @@ export async function listAttendees(
   userId: string,
   eventId: string,
   query: PageQuery,
-): Promise<Page<Attendee>> {
+): Promise<Page<AttendeeRsvp>> {
   const cursor = decodeCursor(attendeeCursorSchema, query.cursor);
   await getEvent(dependencies, userId, eventId);
 
-  const rows = await dependencies.repositories.rsvps.listAttendees(eventId, userId, cursor);
+  const attendees = await dependencies.repositories.rsvps.listAttendees(eventId, userId, cursor);
+  const rows = attendees.map(attendee => ({ ...attendee, eventId, userId: attendee.id }));
   return createPage(rows, row => ({ answer: row.answer, time: row.updatedAt, id: row.id }));
 }
 
