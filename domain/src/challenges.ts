@@ -5,7 +5,7 @@ import { createTextSchema, idSchema, timestampSchema } from './primitives';
 import { projectAccessSchema } from './projects';
 
 export const CHALLENGE_METRICS = ['contributions', 'places', 'trace_km'] as const;
-export const challengeMetricSchema = z.enum(CHALLENGE_METRICS);
+const challengeMetricSchema = z.enum(CHALLENGE_METRICS);
 export type ChallengeMetric = z.infer<typeof challengeMetricSchema>;
 
 export const CHALLENGE_TITLE_MAX_LENGTH = 80;
@@ -18,7 +18,6 @@ export const editableChallengeSchema = z.object({
   startsAt: timestampSchema,
   endsAt: timestampSchema,
 });
-export type EditableChallenge = z.infer<typeof editableChallengeSchema>;
 
 export const challengeInputSchema = editableChallengeSchema
   .extend({ id: idSchema, projectId: idSchema })

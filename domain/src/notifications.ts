@@ -25,10 +25,9 @@ const CATEGORY_BY_KIND = {
 
 export type NotificationKind = keyof typeof CATEGORY_BY_KIND;
 
-export const NOTIFICATION_KINDS = Object.keys(CATEGORY_BY_KIND) as NotificationKind[];
+const NOTIFICATION_KINDS = Object.keys(CATEGORY_BY_KIND) as NotificationKind[];
 
 export const subjectTypeSchema = z.enum(['contribution', 'event', 'challenge', 'questionnaire']);
-export type SubjectType = z.infer<typeof subjectTypeSchema>;
 
 /** An entry in Updates. A contribution has one for all its likes and one for all its comments. */
 export const notificationSchema = z.object({

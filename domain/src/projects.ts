@@ -6,7 +6,7 @@ import { createTextSchema, idSchema, searchTextSchema, timestampSchema } from '.
 import { zoneSchema } from './zones';
 
 export const PROJECT_STATUSES = ['draft', 'active', 'closed'] as const;
-export const projectStatusSchema = z.enum(PROJECT_STATUSES);
+const projectStatusSchema = z.enum(PROJECT_STATUSES);
 export type ProjectStatus = z.infer<typeof projectStatusSchema>;
 
 export const MEMBERSHIP_ROLES = ['member', 'surveyor', 'organiser'] as const;
@@ -30,7 +30,6 @@ export const projectDetailsSchema = z.object({
   description: createTextSchema(0, PROJECT_DESCRIPTION_MAX_LENGTH),
   isProfessional: z.boolean(),
 });
-export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
 
 const editableProjectSchema = projectDetailsSchema.extend({
   zone: zoneSchema,

@@ -11,7 +11,7 @@ const OUTLINE_MAX_VERTEX_COUNT = 200;
 /** Douglas-Peucker takes quadratic time on a zigzag, so longer input is thinned first. */
 const MAX_SIMPLIFIER_INPUT_COUNT = 2000;
 
-export function measureLineM(line: Position[]): number {
+function measureLineM(line: Position[]): number {
   return line.reduce(
     (lengthM, position, index) => lengthM + measureDistanceM(line[index - 1] ?? position, position),
     0,

@@ -9,7 +9,7 @@ export type Language = z.infer<typeof languageSchema>;
 export const FALLBACK_LANGUAGE: Language = 'en';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export const themePreferenceSchema = z.enum(THEME_PREFERENCES);
+const themePreferenceSchema = z.enum(THEME_PREFERENCES);
 export type ThemePreference = z.infer<typeof themePreferenceSchema>;
 
 /** The switches in Settings. `reminders` and `zoneAlerts` are local to the phone. */
@@ -21,7 +21,7 @@ export const NOTIFICATION_CATEGORIES = [
   'reminders',
   'zoneAlerts',
 ] as const;
-export const notificationCategorySchema = z.enum(NOTIFICATION_CATEGORIES);
+const notificationCategorySchema = z.enum(NOTIFICATION_CATEGORIES);
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
 export const DISPLAY_NAME_MAX_LENGTH = 40;

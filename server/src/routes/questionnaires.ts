@@ -35,7 +35,7 @@ export function registerQuestionnaireRoutes(router: IRouter, dependencies: Depen
 
   router.get('/questionnaires/:id', async (request, response) => {
     const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await getQuestionnaire(dependencies.repositories, request.userId, id));
+    response.json(await getQuestionnaire(dependencies, request.userId, id));
   });
 
   router.patch('/questionnaires/:id', async (request, response) => {

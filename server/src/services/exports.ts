@@ -49,7 +49,7 @@ export async function exportResponses(
   questionnaireId: string,
   format: ExportFormat,
 ): Promise<ExportFile> {
-  const questionnaire = await getQuestionnaire(repositories, userId, questionnaireId);
+  const questionnaire = await getQuestionnaire({ repositories }, userId, questionnaireId);
   assertCanModerateProject(questionnaire.projectAccess);
   assertFormatHolds(format, questionnaire.responseCount);
 

@@ -25,7 +25,7 @@ import { assertSameCreator } from './creation';
 import type { Creation } from './creation';
 
 export async function getQuestionnaire(
-  repositories: Repositories,
+  { repositories }: Pick<Dependencies, 'repositories'>,
   userId: string,
   questionnaireId: string,
 ): Promise<Questionnaire> {
@@ -41,7 +41,7 @@ export async function getQuestionnaireForUpdate(
   questionnaireId: string,
 ): Promise<Questionnaire> {
   await transaction.questionnaires.lock(questionnaireId);
-  return getQuestionnaire(transaction, userId, questionnaireId);
+  return getQuestionnaire({ repositories: transaction }, userId, questionnaireId);
 }
 
 export async function listProjectQuestionnaires(

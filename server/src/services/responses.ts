@@ -72,7 +72,7 @@ export async function listResponses(
   questionnaireId: string,
   query: ResponseListQuery,
 ): Promise<Page<SubmittedResponse>> {
-  const { projectAccess } = await getQuestionnaire(repositories, userId, questionnaireId);
+  const { projectAccess } = await getQuestionnaire({ repositories }, userId, questionnaireId);
   assertCanModerateProject(projectAccess);
 
   const range = getPageRange(questionnaireId, query);
@@ -86,7 +86,7 @@ export async function listOwnResponses(
   questionnaireId: string,
   query: PageQuery,
 ): Promise<Page<SubmittedResponse>> {
-  const { id } = await getQuestionnaire(repositories, userId, questionnaireId);
+  const { id } = await getQuestionnaire({ repositories }, userId, questionnaireId);
   const rows = await repositories.responses.listByUser(getPageRange(id, query), userId);
   return createPage(rows.map(toSubmittedResponse), getCompletionCursor);
 }
@@ -96,7 +96,7 @@ export async function listOwnPins(
   userId: string,
   questionnaireId: string,
 ): Promise<Page<ResponsePin>> {
-  const { id } = await getQuestionnaire(repositories, userId, questionnaireId);
+  const { id } = await getQuestionnaire({ repositories }, userId, questionnaireId);
   const rows = await repositories.responses.listByUser(getSampleRange(id), userId);
   return { items: listResponsePins(rows, extractPosition), nextCursor: null };
 }

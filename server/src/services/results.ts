@@ -59,7 +59,7 @@ export async function getResults(
   questionnaireId: string,
 ): Promise<Results> {
   const { repositories } = dependencies;
-  const questionnaire = await getQuestionnaire(repositories, userId, questionnaireId);
+  const questionnaire = await getQuestionnaire(dependencies, userId, questionnaireId);
   assertAllowed(
     canReadTotals(questionnaire),
     'The caller must be an organiser, or a member once areResultsPublished is true',
