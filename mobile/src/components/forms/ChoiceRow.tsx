@@ -11,25 +11,16 @@ interface ChoiceRowProps {
   label: string;
   description?: string;
   isChecked: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function ChoiceRow({
-  role,
-  label,
-  description,
-  isChecked,
-  isDisabled,
-  onPress,
-}: ChoiceRowProps) {
+export function ChoiceRow({ role, label, description, isChecked, onPress }: ChoiceRowProps) {
   const styles = useStyles();
 
   return (
     <Touchable
       role={role}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={onPress}
       style={[styles.row, isChecked && styles.checkedRow]}
     >

@@ -13,7 +13,6 @@ interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -21,7 +20,6 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -40,7 +38,6 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >

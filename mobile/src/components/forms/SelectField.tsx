@@ -10,14 +10,12 @@ interface SelectFieldProps<Value> extends FieldProps {
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 export function SelectField<Value>({
   options,
   value,
   onChange,
-  isDisabled,
   ...fieldProps
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation();
@@ -32,7 +30,6 @@ export function SelectField<Value>({
         icon="chevron-down"
         isPlaceholder={!selectedOption}
         isInvalid={!!fieldProps.error}
-        isDisabled={isDisabled}
         onPress={() => showOptions({ title: fieldProps.label, options, value, onChange })}
       />
     </Field>

@@ -9,10 +9,9 @@ interface SwitchRowProps {
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({ label, description, value, onChange, isDisabled }: SwitchRowProps) {
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
   const { colors } = useTheme();
 
   return (
@@ -24,7 +23,6 @@ export function SwitchRow({ label, description, value, onChange, isDisabled }: S
           aria-label={label}
           value={value}
           onValueChange={onChange}
-          disabled={isDisabled}
           trackColor={{ false: colors.inputBorder, true: colors.link }}
           thumbColor={colors.onMedia}
           ios_backgroundColor={colors.inputBorder}

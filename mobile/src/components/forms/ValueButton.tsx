@@ -13,7 +13,6 @@ interface ValueButtonProps {
   icon: IconName;
   isPlaceholder?: boolean;
   isInvalid?: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,7 +24,6 @@ export function ValueButton({
   icon,
   isPlaceholder = false,
   isInvalid = false,
-  isDisabled,
   onPress,
   style,
 }: ValueButtonProps) {
@@ -34,7 +32,6 @@ export function ValueButton({
   return (
     <Touchable
       aria-label={`${label}, ${valueText}`}
-      disabled={isDisabled}
       onPress={onPress}
       style={[inputStyles.box, isInvalid && inputStyles.invalid, style]}
     >

@@ -8,7 +8,7 @@ export const onboarding = {
     noPassword: 'Sans mot de passe',
   },
   code: {
-    title: 'Consultez vos e-mails',
+    title: 'Consultez votre messagerie',
     message: 'Nous avons envoyé un code à six chiffres à {{email}}. Il est valable 10 minutes.',
     label: 'Code à six chiffres',
     incomplete: 'Saisissez les six chiffres reçus par e-mail',
