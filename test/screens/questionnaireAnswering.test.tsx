@@ -117,7 +117,7 @@ test('the Me tab discards the draft and photos of a deleted questionnaire', asyn
   });
   await pressButton('Start');
   await pressButton('Choose');
-  await screen.findByText('Draft saved');
+  await screen.findByLabelText('Draft saved');
   await organiser.client.delete(path);
   await restartApp(platform, { url: 'nabura://me' });
   await screen.findByText('Its questionnaire is no longer available.');
@@ -195,7 +195,7 @@ test('a questionnaire that closes during answering keeps the draft', async () =>
   await pressButton('Submit');
 
   expect(await screen.findByText('This questionnaire is closed.')).toBeOnTheScreen();
-  expect(screen.getByText('Draft saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Draft saved')).toBeOnTheScreen();
 });
 
 test('a response that no longer fits returns to a draft with the answers that still do', async () => {

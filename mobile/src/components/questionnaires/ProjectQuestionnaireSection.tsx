@@ -4,17 +4,13 @@ import type { Questionnaire, QuestionnaireStatus } from '@nabura/domain/question
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
-import { useOutboxItems } from '../../hooks/useOutbox';
+import { useUnsentCards } from '../../hooks/activities/useUnsentCards';
 import { questionnaireKind } from '../../store/outbox/questionnaireKinds';
 import {
   useListJoinedQuestionnairesQuery,
   useListProjectQuestionnairesQuery,
 } from '../../store/questionnairesApi';
-import { IconTile } from '../common/IconTile';
-import { ListCard } from '../common/ListCard';
 import { Section } from '../common/Section';
-import { DeliveryStatus } from '../states/DeliveryStatus';
-import { getQuestionnaireIcon } from './appearances';
 import { QuestionnaireCard } from './QuestionnaireCard';
 
 const STATUS_ORDER: QuestionnaireStatus[] = ['open', 'scheduled', 'closed'];
@@ -37,26 +33,15 @@ function useProjectQuestionnaires(projectId: string): Questionnaire[] {
 export function ProjectQuestionnaireSection({ project }: { project: Project }) {
   const { t } = useTranslation('questionnaires');
   const questionnaires = useProjectQuestionnaires(project.id);
-  const unsentItems = useOutboxItems(questionnaireKind)
-    .filter(item => item.payload.input.projectId === project.id)
-    .filter(item => !questionnaires.some(({ id }) => id === item.id));
+  const unsentCards = useUnsentCards(questionnaireKind, project.id);
 
-  if (questionnaires.length + unsentItems.length === 0) {
+  if (questionnaires.length + unsentCards.length === 0) {
     return null;
   }
 
   return (
     <Section title={t('sectionTitle')}>
-      {unsentItems.map(item => (
-        <ListCard
-          key={item.id}
-          title={item.payload.input.title}
-          subtitle={t('facts.questionCount', { count: item.payload.input.questions.length })}
-          leading={<IconTile icon={getQuestionnaireIcon(item.payload.input)} tone="neutral" />}
-        >
-          <DeliveryStatus item={item} />
-        </ListCard>
-      ))}
+      {unsentCards}
       {questionnaires.map(questionnaire => (
         <QuestionnaireCard key={questionnaire.id} questionnaire={questionnaire} />
       ))}

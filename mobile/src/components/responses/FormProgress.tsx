@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -24,6 +25,9 @@ interface FormProgressProps {
 
 export function FormProgress({ page, questionCount, fraction, status }: FormProgressProps) {
   const { t } = useTranslation('questionnaires');
+
+  // With large text the status would add a line, and move the answers after the first tap.
+  const hasStatusText = !useIsLargeText();
   const label =
     page.type === 'question'
       ? t('form.pages.question', { number: page.questionNumber, total: questionCount })
@@ -37,11 +41,13 @@ export function FormProgress({ page, questionCount, fraction, status }: FormProg
           {label}
         </AppText>
         {status && (
-          <View style={styles.status}>
-            <Icon name={STATUS_ICONS[status]} size={16} color="textMuted" />
-            <AppText variant="secondary" color="textMuted">
-              {t(`form.${status}`)}
-            </AppText>
+          <View accessible role="img" aria-label={t(`form.${status}`)} style={styles.status}>
+            <Icon name={STATUS_ICONS[status]} size={hasStatusText ? 16 : 28} color="textMuted" />
+            {hasStatusText && (
+              <AppText variant="secondary" color="textMuted">
+                {t(`form.${status}`)}
+              </AppText>
+            )}
           </View>
         )}
       </View>

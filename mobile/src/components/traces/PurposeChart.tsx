@@ -2,12 +2,41 @@ import type { PatternQuery, PurposeCount } from '@nabura/domain/patterns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useListPurposeCountsQuery } from '../../store/patternsApi';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { TextLink } from '../common/TextLink';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
+
+function PurposeBar({ purpose, personCount, maxCount }: PurposeCount & { maxCount: number }) {
+  const { t } = useTranslation('traces');
+  const isLargeText = useIsLargeText();
+  const label = t(`purposes.${purpose}`);
+
+  const bar = (
+    <View aria-hidden style={!isLargeText && styles.bar}>
+      <ProgressBar fraction={personCount / maxCount} label={label} />
+    </View>
+  );
+
+  // Between large labels each bar would get another width, and so another scale.
+  return (
+    <View accessible>
+      <View style={styles.row}>
+        <AppText variant="secondary" style={styles.text}>
+          {label}
+        </AppText>
+        {!isLargeText && bar}
+        <AppText variant="secondary" color="textMuted" align="right" style={styles.count}>
+          {t('patterns.personCount', { count: personCount })}
+        </AppText>
+      </View>
+      {isLargeText && bar}
+    </View>
+  );
+}
 
 function PurposeBars({ counts }: { counts: PurposeCount[] }) {
   const { t } = useTranslation('traces');
@@ -21,19 +50,7 @@ function PurposeBars({ counts }: { counts: PurposeCount[] }) {
     );
   }
 
-  return counts.map(({ purpose, personCount }) => (
-    <View key={purpose} accessible style={styles.row}>
-      <AppText variant="secondary" style={styles.text}>
-        {t(`purposes.${purpose}`)}
-      </AppText>
-      <View aria-hidden style={styles.bar}>
-        <ProgressBar fraction={personCount / maxCount} label={t(`purposes.${purpose}`)} />
-      </View>
-      <AppText variant="secondary" color="textMuted" align="right" style={styles.count}>
-        {t('patterns.personCount', { count: personCount })}
-      </AppText>
-    </View>
-  ));
+  return counts.map(count => <PurposeBar key={count.purpose} {...count} maxCount={maxCount} />);
 }
 
 /** Shows counts and no shares, because one person can travel for several purposes. */
@@ -68,7 +85,13 @@ export function PurposeChart({ query }: { query: PatternQuery }) {
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   text: { minWidth: '33%' },
   bar: { flex: 1 },
   count: { minWidth: '30%' },

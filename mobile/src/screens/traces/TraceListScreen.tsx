@@ -8,7 +8,7 @@ import { Section } from '../../components/common/Section';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { MODE_ICONS, PRIVACY_ZONE_PIN } from '../../components/traces/appearances';
+import { PRIVACY_ZONE_PIN } from '../../components/traces/appearances';
 import { MonthFigures } from '../../components/traces/MonthFigures';
 import { MonthHeading } from '../../components/traces/MonthHeading';
 import { PatternCard } from '../../components/traces/PatternCard';

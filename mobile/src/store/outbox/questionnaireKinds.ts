@@ -6,17 +6,15 @@ import type { ResponseContent, SubmittedResponse } from '@nabura/domain/response
 
 import { listPagedItems } from '../paging';
 import { questionnairesApi } from '../questionnairesApi';
-import { RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
+import { isResponseEditable, RESPONSE_DRAFT_COLLECTION } from '../responseDrafts';
 import { responsesApi } from '../responsesApi';
+import { buildCreationSender } from './creation';
+import type { CreationKind } from './creation';
 import type { OutboxKind, SendContext } from './outboxKind';
 
-interface QuestionnairePayload {
-  input: QuestionnaireInput;
-  /** An earlier version may have reached the server, which then ignores the repeated POST. */
-  isRevision: boolean;
-}
+const { createQuestionnaire, updateQuestionnaire } = questionnairesApi.endpoints;
 
-export const questionnaireKind: OutboxKind<QuestionnairePayload> = {
+export const questionnaireKind: CreationKind<QuestionnaireInput> = {
   name: 'questionnaire',
   category: 'questionnaire',
   getEditTarget: ({ id, payload }) => ({
@@ -24,14 +22,7 @@ export const questionnaireKind: OutboxKind<QuestionnairePayload> = {
     params: { projectId: payload.input.projectId, questionnaireId: id },
   }),
   getDeletionPath: ({ id }) => `/questionnaires/${id}`,
-  async sendPayload({ input, isRevision }, { dispatch }) {
-    const { createQuestionnaire, updateQuestionnaire } = questionnairesApi.endpoints;
-
-    await dispatch(createQuestionnaire.initiate(input, { track: false })).unwrap();
-    if (isRevision) {
-      await dispatch(updateQuestionnaire.initiate(input, { track: false })).unwrap();
-    }
-  },
+  sendPayload: buildCreationSender<QuestionnaireInput>(createQuestionnaire, updateQuestionnaire),
 };
 
 function resolveAnswerPhotos(answers: Answers, { resolvePhotoKey }: SendContext): Answers {
@@ -75,7 +66,7 @@ export const responseKind: OutboxKind<ResponseContent> = {
   category: 'response',
   getEditTarget(item) {
     const params = { questionnaireId: item.payload.questionnaireId, responseId: item.id };
-    return { name: 'ResponseDetail', params };
+    return isResponseEditable(item) ? { name: 'ResponseDetail', params } : undefined;
   },
   async sendPayload(payload, context) {
     const { dispatch, resolvePhotoKey, storage } = context;
