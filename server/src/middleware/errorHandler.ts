@@ -54,6 +54,11 @@ export const rejectUnknownRoute: RequestHandler = request => {
 
 export function handleErrors(logger: Logger): ErrorRequestHandler {
   return (error: RequestError, request, response, _next) => {
+    // `pipeline` rejects with this code when the client cancels a download.
+    if (error.code === 'ERR_STREAM_PREMATURE_CLOSE' && response.destroyed) {
+      return;
+    }
+
     const { code, message, details } = reportError(logger, request, error);
 
     // Ending a partly sent download normally would make it look complete.
