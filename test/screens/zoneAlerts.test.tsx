@@ -1,7 +1,13 @@
 import { DAY_MS } from '@nabura/domain/time';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildZone, createMember, createProject, PROJECT_CENTER } from '../factories/projects';
+import {
+  buildZone,
+  createMember,
+  createProject,
+  createProjectWithMember,
+  PROJECT_CENTER,
+} from '../factories/projects';
 import { movePosition } from '../factories/traces';
 import { changeDevice, launchApp, restartApp } from '../support/app';
 import { startEnvironment } from '../support/environment';
@@ -107,4 +113,57 @@ test('shows a toast instead of prompting for the permission', async () => {
 
   expect(await screen.findByText(ALERT_TITLE)).toBeOnTheScreen();
   expect(platform.notifications.permission.promptCount).toBe(0);
+});
+
+describe('a joined zone that the list simplifies', () => {
+  /** Enters repeatedly, since the zone is watched only once it has been downloaded. */
+  function enterUntilAlerted(platform, position, expectedAlertCount) {
+    return waitFor(async () => {
+      await changeDevice(() => platform.location.emitSample({ lat: 50, lng: 4 }));
+      await changeDevice(() => platform.location.emitSample(position));
+      expect(platform.notifications.shown).toHaveLength(expectedAlertCount);
+    });
+  }
+
+  /** Lists the zone as a small square, and enters the exact zone outside that square. */
+  async function enterExactZone() {
+    const environment = await startEnvironment();
+    const context = { ...environment, ...(await createProjectWithMember(environment.server)) };
+    const { server, platform, member } = context;
+    const { projects } = server.dependencies.repositories;
+    const { listJoined } = projects;
+    const simplification = { zone: buildZone(PROJECT_CENTER, 0.001), isZoneSimplified: true };
+    projects.listJoined = async (...args) =>
+      (await listJoined(...args)).map(project => ({ ...project, ...simplification }));
+    platform.notifications.permission.status = 'granted';
+
+    await launchApp(platform, { account: member, url: 'nabura://projects' });
+    await screen.findByText('Your projects');
+    await enterUntilAlerted(platform, { ...PROJECT_CENTER, lat: 52.095 }, 1);
+    return context;
+  }
+
+  test('is not downloaded again after a restart', async () => {
+    const { server, platform } = await enterExactZone();
+    const findById = jest.spyOn(server.dependencies.repositories.projects, 'findById');
+    server.tables.projects[0].title = 'Renamed project';
+
+    await restartApp(platform, { url: 'nabura://projects' });
+
+    await screen.findByText('Renamed project');
+    expect(findById).not.toHaveBeenCalled();
+  });
+
+  test('triggers the zone alert with its new outline after an edit', async () => {
+    const { platform, clock, project, organiser } = await enterExactZone();
+    const position = { lat: 52.2, lng: 5.3 };
+    await changeDevice(() => platform.network.setOnline(false));
+    await changeDevice(() => clock.advanceTime(DAY_MS));
+
+    await organiser.client.patch(`/projects/${project.id}`, { zone: buildZone(position) });
+    await changeDevice(() => platform.network.setOnline(true));
+
+    await enterUntilAlerted(platform, position, 2);
+    expect(platform.notifications.shown[1].title).toContain(project.title);
+  });
 });
