@@ -46,7 +46,7 @@ export const attendanceSchema = z.object({
 export type Attendance = z.infer<typeof attendanceSchema>;
 
 /** An event as the feed and lists return it. */
-export const eventSummarySchema = editableEventSchema.omit({ description: true }).extend({
+export const eventSummarySchema = editableEventSchema.extend({
   ...attendanceSchema.shape,
   id: idSchema,
   type: z.literal('event'),
@@ -57,7 +57,6 @@ export const eventSummarySchema = editableEventSchema.omit({ description: true }
 export type EventSummary = z.infer<typeof eventSummarySchema>;
 
 export const eventSchema = eventSummarySchema.extend({
-  description: editableEventSchema.shape.description,
   projectTitle: z.string(),
   projectAccess: projectAccessSchema,
   createdBy: idSchema.nullable(),

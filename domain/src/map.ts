@@ -30,7 +30,6 @@ export const mapClusterSchema = positionSchema.extend({ count: z.int() });
 export type MapCluster = z.infer<typeof mapClusterSchema>;
 
 export const mapZoneSchema = projectSchema.pick({ id: true, title: true, zone: true });
-export type MapZone = z.infer<typeof mapZoneSchema>;
 
 export const mapContentSchema = z.object({
   pins: z.array(mapPinSchema),

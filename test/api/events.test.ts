@@ -186,6 +186,15 @@ describeBothStores('events', server => {
   });
 
   describe('lists', () => {
+    test('include the description', async () => {
+      const fixture = await createIsolatedProject(server);
+      await createEvent(server, fixture, { description: 'Bring gloves' });
+
+      const { items } = await readBody(fixture.organiser.client.get('/events'));
+
+      expect(items).toMatchObject([{ description: 'Bring gloves' }]);
+    });
+
     test('keep an event upcoming until it ends, soonest first', async () => {
       const fixture = await createProjectWithEvent(server);
       const ongoingEvent = await createEvent(server, fixture, buildPeriod(server, -HOUR_MS));

@@ -26,7 +26,7 @@ interface CommentInsertion extends ContributionAccess {
 }
 
 /** Selects each row of `source` as a `Comment`, in the column `comment`. */
-export function selectComment(source: string): string {
+function selectComment(source: string): string {
   return `
     SELECT row_to_json(details) AS comment
     FROM (

@@ -19,7 +19,7 @@ export interface EventPageFilter {
 /** `$1` is the id of the user who reads. */
 const SUMMARY_COLUMNS = `
   events.id, 'event' AS type, events.project_id AS "projectId", events.title,
-  events.place_name AS "placeName", events.lat, events.lng,
+  events.description, events.place_name AS "placeName", events.lat, events.lng,
   events.starts_at AS "startsAt", events.ends_at AS "endsAt",
   events.is_cancelled AS "isCancelled", events.created_at AS "createdAt",
   (SELECT count(*) FROM attendees WHERE event_id = events.id AND answer = 'going') AS "goingCount",
@@ -53,7 +53,7 @@ export function createEventRepository(database: Database) {
   return {
     findById(id: string, userId: string): Promise<ProjectEvent | null> {
       return database.queryRow(
-        `SELECT ${SUMMARY_COLUMNS}, events.description, events.revision,
+        `SELECT ${SUMMARY_COLUMNS}, events.revision,
            (SELECT id FROM people WHERE id = events.created_by) AS "createdBy",
            projects.title AS "projectTitle", ${selectProjectAccess('$1')} AS "projectAccess"
          FROM events JOIN projects ON projects.id = events.project_id

@@ -4,7 +4,7 @@ import type { Person } from '@nabura/domain/users';
 import type { Dependencies } from '../dependencies';
 import type { Repositories } from '../repositories/createRepositories';
 
-export const FLAG_MAIL_JOB = 'mail-flag';
+export const FLAG_MAIL_JOB_NAME = 'mail-flag';
 
 function describePerson(person: Person | null | undefined): string {
   return person ? `${person.displayName} (${person.id})` : 'former member';

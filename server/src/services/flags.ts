@@ -12,7 +12,7 @@ import { getCommentWithContribution } from './comments';
 import { getContribution } from './contributions';
 import { assertSameCreator } from './creation';
 import type { Creation } from './creation';
-import { FLAG_MAIL_JOB } from './flagMail';
+import { FLAG_MAIL_JOB_NAME } from './flagMail';
 
 function assertCanFlagContent(content: AuthoredContent, access: ProjectAccess, userId: string) {
   if (!canFlagContent(content, access, userId)) {
@@ -54,7 +54,7 @@ export async function createFlag(
     isNew = await runTransaction(async transaction => {
       const isInserted = await transaction.flags.insert(newFlag);
       if (isInserted) {
-        await transaction.jobs.enqueue(FLAG_MAIL_JOB, input.id);
+        await transaction.jobs.enqueue(FLAG_MAIL_JOB_NAME, input.id);
       }
       return isInserted;
     });

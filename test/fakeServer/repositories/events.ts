@@ -17,10 +17,10 @@ export function getProjectFields(tables, row, userId) {
 
 export function createEventRepository(tables) {
   function toSummary(row, userId) {
-    const { id, projectId, title, placeName, lat, lng, startsAt, endsAt } = row;
+    const { id, projectId, title, description, placeName, lat, lng, startsAt, endsAt } = row;
     const attendees = listAttendees(tables, row.id);
     return {
-      ...{ id, projectId, title, placeName, lat, lng, startsAt, endsAt },
+      ...{ id, projectId, title, description, placeName, lat, lng, startsAt, endsAt },
       type: 'event',
       isCancelled: row.isCancelled,
       createdAt: row.createdAt,
