@@ -40,4 +40,3 @@ export const LIGHTING = {
   sunset: { sky: '#FBCB9C', sun: '#FFF0C2', cloud: '#F7AE93', window: '#FFE9B8' },
   night: { sky: '#273560', sun: '#F5F0D8', cloud: '#364675', window: '#FFD57A' },
 };
-export type Lighting = (typeof LIGHTING)['day'];

@@ -189,7 +189,7 @@ describe('a new event', () => {
 
     await changeDevice(() => platform.clock.advanceTime(MAX_RETRY_DELAY_MS));
 
-    await waitFor(() => expect(screen.queryByText('Waiting to send')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Waiting to send')).not.toBeOnTheScreen());
     expect(server.tables.events).toMatchObject([{ title: 'Evening walk' }]);
   });
 
@@ -214,7 +214,7 @@ describe('a new event', () => {
 
     releaseRequest();
 
-    await waitFor(() => expect(screen.queryByText('Sending…')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Sending…')).not.toBeOnTheScreen());
     expect(await screen.findByRole('button', { name: /Night walk/ })).toBeOnTheScreen();
   });
 

@@ -243,7 +243,7 @@ describe('Members', () => {
     await pressButton('Remove from project');
 
     await screen.findByText('Robin Visser was removed');
-    await waitFor(() => expect(screen.queryByText('Robin Visser')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Robin Visser')).not.toBeOnTheScreen());
   });
 
   test('lifts a ban', async () => {

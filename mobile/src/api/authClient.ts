@@ -3,8 +3,6 @@ import type { CodeRequest, CodeVerification, SignInResult, TokenPair } from '@na
 
 import { createHttpClient } from './httpClient';
 
-export type AuthClient = ReturnType<typeof createAuthClient>;
-
 /** The routes that need no access token. */
 export function createAuthClient(apiUrl: string) {
   const httpClient = createHttpClient(apiUrl);

@@ -10,8 +10,6 @@ import { openSocketConnection } from './socketConnection';
 import type { SocketConnection } from './socketConnection';
 import type { TokenManager } from './tokenManager';
 
-export type RealtimeClient = ReturnType<typeof createRealtimeClient>;
-
 /** Keeps a socket open while it is enabled, subscribed to the projects that screens watch. */
 export function createRealtimeClient(platform: Platform, tokens: TokenManager) {
   const events = createEmitter<RealtimeEvent>();

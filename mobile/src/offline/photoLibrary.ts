@@ -6,8 +6,6 @@ const PHOTO_ID_COLLECTION: CollectionDefinition<string> = {
   isKeptAfterSignOut: true,
 };
 
-export type PhotoLibrary = ReturnType<typeof createPhotoLibrary>;
-
 /** The local photo files of one account. The stored ids let account deletion find them all. */
 export function createPhotoLibrary({ photoFiles, random }: Platform, storage: RecordStorage) {
   const photoIds = storage.getCollection(PHOTO_ID_COLLECTION);

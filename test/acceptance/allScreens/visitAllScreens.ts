@@ -83,7 +83,9 @@ async function visitRecordingScreens({ clock, location }) {
   const questionsCapture = await captureScreen();
 
   await pressButton(t('traces:questions.skip'));
-  await waitFor(() => expect(screen.queryByText(t('traces:questions.title'))).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(t('traces:questions.title'))).not.toBeOnTheScreen(),
+  );
   return [recordingCapture, questionsCapture];
 }
 

@@ -1,5 +1,5 @@
 import type { Challenge } from '@nabura/domain/challenges';
-import { canEditProject } from '@nabura/domain/permissions';
+import { canEditProject, canReactInProject } from '@nabura/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ export function useChallengeActions(challenge: Challenge): Menu['actions'] {
   const [sendDeletion] = useDeleteChallengeMutation();
   const { id: challengeId, projectId } = challenge;
   const canEdit = canEditProject(challenge.projectAccess);
+  const canLeave = isParticipating && canReactInProject(challenge.projectAccess);
 
   const [leaveChallenge] = useAsyncAction(() => setParticipation(false));
 
@@ -42,7 +43,7 @@ export function useChallengeActions(challenge: Challenge): Menu['actions'] {
       label: t('form.editTitle'),
       onPress: () => navigation.navigate('ChallengeForm', { projectId, challengeId }),
     },
-    isParticipating && { icon: 'exit-outline', label: t('leave'), onPress: leaveChallenge },
+    canLeave && { icon: 'exit-outline', label: t('leave'), onPress: leaveChallenge },
     canEdit && {
       icon: 'trash-outline',
       label: t('delete.action'),
