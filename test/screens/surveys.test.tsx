@@ -135,7 +135,7 @@ test('a rough position shows its accuracy with a warning', async () => {
   await pressButton('New response');
 
   expect(await screen.findByText('Accurate to 65 m')).toBeOnTheScreen();
-  expect(screen.getByText(/^This position is rough/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This position isn’t very accurate/)).toBeOnTheScreen();
 });
 
 test('a manual pin is not moved by later samples and has no accuracy', async () => {

@@ -4,7 +4,7 @@ export const challenges = {
   ownTitle: 'Meine Challenges',
   empty: {
     title: 'Noch keine Challenges',
-    message: 'Projekte setzen kleine gemeinsame Ziele, etwa fünf Lieblingsorte einzutragen.',
+    message: 'Projekte setzen kleine gemeinsame Ziele, zum Beispiel: fünf Lieblingsorte eintragen.',
   },
   goal: {
     contributions_one: '{{count}}\u00A0Beitrag',
@@ -70,7 +70,7 @@ export const challenges = {
     target: 'Ziel pro Person',
     targetError: 'Gib eine ganze Zahl von 1 bis {{limit}} ein',
   },
-  endTime: 'Endet um {{time}} Uhr',
-  endedTime: 'Endete um {{time}} Uhr',
+  endTime: 'Endet um {{time}}\u00A0Uhr',
+  endedTime: 'Endete um {{time}}\u00A0Uhr',
   goalLabel: 'Ziel: {{goal}}',
 };

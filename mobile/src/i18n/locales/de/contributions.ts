@@ -62,7 +62,7 @@ export const contributions = {
     privacyZoneTitle: 'Dieser Pin liegt in einer deiner Privatzonen',
     privacyZoneMessage:
       'Alle sehen diese Stelle und ihre Adresse mit deinem Namen. Verschiebe den Pin, wenn er auf dein Zuhause zeigt.',
-    similar: 'Gibt es schon in der Nähe. Lieber ein Like geben?',
+    similar: 'Das gibt es schon in der Nähe. Lieber ein Like geben?',
     draftRestored: 'Wir haben deinen Entwurf aufbewahrt. Du kannst weitermachen.',
   },
   detail: {
@@ -93,14 +93,14 @@ export const contributions = {
     restored: 'Wieder für alle sichtbar',
     hidden: 'Ausgeblendet',
     hiddenToast: 'Für die Nachbarn ausgeblendet',
-    hiddenNotice: 'Ausgeblendet. Nur die verfassende Person und die Projektleitung sehen das.',
+    hiddenNotice: 'Ausgeblendet. Das sieht nur, wer es verfasst hat oder das Projekt leitet.',
     hideTitles: {
       contribution: 'Beitrag ausblenden',
       comment: 'Kommentar ausblenden',
     },
     effectTitle: 'Die Nachbarn sehen das dann nicht mehr',
     effectMessage:
-      'Wer es verfasst hat, sieht es weiter, mit deiner Begründung. Du kannst es jederzeit wieder einblenden.',
+      'Wer es verfasst hat, sieht es weiterhin, mit deiner Begründung. Du kannst es jederzeit wieder einblenden.',
     reason: 'Begründung',
     reasonPlaceholder: 'Erkläre kurz, warum',
     commonReasons: 'Häufige Gründe',
@@ -134,6 +134,6 @@ export const contributions = {
     title: 'Meine Diskussionen',
     emptyTitle: 'Rede mit',
     emptyMessage: 'Alles, was du kommentierst, findest du hier wieder.',
-    openFeed: 'Sieh, was es Neues gibt',
+    openFeed: 'Neues entdecken',
   },
 };

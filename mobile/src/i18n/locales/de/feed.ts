@@ -5,12 +5,12 @@ export const feed = {
   join: {
     title: 'Alles beginnt mit einem Projekt',
     message: 'Hier erscheinen Ideen, Orte und Veranstaltungen deiner Nachbarn.',
-    action: 'Bei einem Projekt in der Nähe mitmachen',
+    action: 'Projekt in der Nähe finden',
     hint: 'Mitglieder können posten und mitreden.',
   },
   empty: {
     title: 'Hier ist noch nichts',
-    contributions: 'Mach den Anfang und setze etwas auf die Karte.',
+    contributions: 'Mach den Anfang und trag etwas auf der Karte ein.',
     organiserItems: 'Sobald die Projektleitung etwas plant, siehst du es hier.',
     showAll: 'Alles anzeigen',
   },

@@ -13,7 +13,7 @@ export const invites = {
     question: 'Brief oder Plakat drucken?',
     summary: 'Link und QR-Code, die nie ablaufen',
     explanation:
-      'Dieser Link läuft nie ab und eignet sich für Briefe und Plakate. Er öffnet das Projekt, wo alle mitmachen können.',
+      'Dieser Link läuft nie ab und eignet sich für Briefe und Plakate. Er öffnet das Projekt, und wer mag, macht mit.',
     saveQrCode: 'QR-Code speichern',
     share: 'Link teilen',
   },
@@ -25,7 +25,7 @@ export const invites = {
   shareMessage:
     'Mach mit bei „{{project}}“ auf Nabura, mit dem Code {{code}} oder diesem Link: {{url}}',
   revoke: {
-    replace: 'Widerrufen und neuen Code erstellen',
+    replace: 'Durch neuen Code ersetzen',
     title: 'Diese Einladung widerrufen?',
     message: 'Link und Code funktionieren dann nicht mehr. Wer schon dabei ist, bleibt Mitglied.',
     confirm: 'Widerrufen',
@@ -41,12 +41,12 @@ export const invites = {
   scanner: {
     instruction: 'Richte die Kamera auf den QR-Code',
     otherCode: 'Dieser QR-Code ist keine Nabura-Einladung',
-    denied: 'Die Kamera ist nicht erlaubt, aber du kannst den Code eingeben.',
+    denied: 'Der Kamerazugriff ist aus, aber du kannst den Code eingeben.',
     unavailable: 'Die Kamera ist nicht verfügbar, aber du kannst den Code eingeben.',
   },
   invalid: {
     message:
-      'Vielleicht ist sie abgelaufen oder falsch eingegeben. Bitte um eine neue oder suche das Projekt selbst.',
+      'Vielleicht ist sie abgelaufen, oder du hast dich vertippt. Frag nach einer neuen oder suche das Projekt selbst.',
     findProject: 'Projekt finden',
     changeCode: 'Anderen Code nutzen',
   },

@@ -17,8 +17,8 @@ export const moderation = {
   },
   flag: {
     titles: {
-      contribution: 'Beitrag melden',
-      comment: 'Kommentar melden',
+      contribution: 'Verstoß melden',
+      comment: 'Verstoß melden',
       person: 'Diese Person melden',
     },
     reason: 'Was stimmt nicht?',
@@ -27,7 +27,7 @@ export const moderation = {
       spam: 'Spam oder Werbung',
       harassment: 'Mobbing oder Drohungen',
       offensive: 'Hass oder Beleidigung',
-      privacy: 'Verrät persönliche Daten',
+      privacy: 'Enthält persönliche Daten',
       other: 'Etwas anderes',
     },
     note: 'Möchtest du etwas ergänzen?',
@@ -42,7 +42,7 @@ export const moderation = {
     introduction:
       'Du siehst ihre Beiträge, Kommentare und Neuigkeiten nicht. Sie erfahren nichts davon.',
     emptyTitle: 'Du hast niemanden blockiert',
-    emptyMessage: 'Wenn dich jemand stört, öffne das Profil und wähle Blockieren.',
+    emptyMessage: 'Wenn dich jemand stört, öffne das Profil und wähle „Blockieren“.',
     action: 'Blockieren',
     confirmTitle: '{{name}} blockieren?',
     confirmMessage:
@@ -94,14 +94,14 @@ export const moderation = {
     quotedNote: '„{{note}}“',
     dismiss: 'Verwerfen',
     dismissed: 'Hinweis verworfen',
-    ban: 'Sperren',
-    banTitle: '{{name}} für dieses Projekt sperren?',
+    ban: 'Ausschließen',
+    banTitle: '{{name}} vom Projekt ausschließen?',
     banMessage:
-      'Diese Person kann hier nicht mehr mitmachen, posten oder kommentieren, bis du die Sperre aufhebst.',
-    banHidesContent: 'Der gemeldete Inhalt wird zudem ausgeblendet.',
-    banned: 'Du hast {{name}} gesperrt',
+      'Diese Person kann hier nicht mehr mitmachen, posten oder kommentieren, bis du den Ausschluss aufhebst.',
+    banHidesContent: 'Auch der gemeldete Inhalt wird ausgeblendet.',
+    banned: 'Du hast {{name}} ausgeschlossen',
     emptyTitle: 'Alles ruhig',
-    emptyMessage: 'Wenn Nachbarn in diesem Projekt einen Verstoß melden, wartet er hier auf dich.',
+    emptyMessage: 'Wenn Nachbarn in diesem Projekt einen Verstoß melden, siehst du das hier.',
   },
   hidden: {
     noReason: 'Ohne Begründung ausgeblendet',

@@ -28,10 +28,10 @@ export const notifications = {
     questionnaire_opened: 'Neuer Fragebogen',
   },
   likeWithOthers_one: '{{name}} und {{count}} weiteren Person gefällt das',
-  likeWithOthers_other: '{{name}} und {{count}} anderen gefällt das',
+  likeWithOthers_other: '{{name}} und {{count}} weiteren Personen gefällt das',
   permission: {
     title: 'Erinnerungen sind aus',
-    message: 'Erlaube Mitteilungen, damit wir dich vor Terminen und Fristen erinnern.',
+    message: 'Erlaube Mitteilungen, damit wir dich an Veranstaltungen und Fristen erinnern können.',
     action: 'Mitteilungen erlauben',
   },
   channels: {
@@ -39,10 +39,11 @@ export const notifications = {
     zoneAlerts: 'Projektgebiete',
   },
   reminders: {
-    event: '{{weekday}} um {{time}} Uhr · {{place}}',
-    challenge: 'Diese Challenge endet am {{weekday}} um {{time}} Uhr. Du kannst es noch schaffen.',
+    event: '{{weekday}} um {{time}}\u00A0Uhr · {{place}}',
+    challenge:
+      'Diese Challenge endet am {{weekday}} um {{time}}\u00A0Uhr. Du kannst es noch schaffen.',
     questionnaire:
-      'Dieser Fragebogen schließt am {{weekday}} um {{time}} Uhr. Noch kannst du antworten.',
+      'Dieser Fragebogen endet am {{weekday}} um {{time}}\u00A0Uhr. Noch kannst du antworten.',
   },
   zoneAlert: {
     title: 'Du bist im Gebiet von {{project}}',

@@ -1,7 +1,7 @@
 export const onboarding = {
   welcome: {
     title: 'Dein Viertel, gemeinsam gestaltet',
-    message: 'Teile Ideen, zeige die Orte, die zählen, und sieh, was daraus wird.',
+    message: 'Teile Ideen, zeig Orte, die dir wichtig sind, und sieh, was daraus wird.',
     email: 'E-Mail-Adresse',
     emailPlaceholder: 'du@example.org',
     sendCode: 'Code senden',
@@ -26,7 +26,7 @@ export const onboarding = {
     choosePhoto: 'Foto auswählen',
     removePhoto: 'Foto entfernen',
     crashReports: 'Absturzberichte senden',
-    crashReportsHint: 'Sie helfen uns, Fehler zu beheben, und enthalten keine persönlichen Daten.',
+    crashReportsHint: 'Sie helfen uns, Fehler zu beheben, und enthalten weder Namen noch Standort.',
     acceptTerms: 'Ich akzeptiere die Community-Regeln und habe die Datenschutzhinweise gelesen',
     termsRequired: 'Akzeptiere die Regeln, um fortzufahren',
     useOtherAddress: 'Andere E-Mail-Adresse verwenden',
@@ -39,7 +39,7 @@ export const onboarding = {
     },
     foreground: {
       title: 'Nur solange die App offen ist',
-      message: 'Nabura folgt dir nie im Hintergrund.',
+      message: 'Nabura ortet dich nie im Hintergrund.',
     },
     home: {
       title: 'Dein Zuhause bleibt privat',

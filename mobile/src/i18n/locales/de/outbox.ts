@@ -10,7 +10,7 @@ export const outbox = {
   },
   discard: {
     title: 'Eintrag verwerfen?',
-    message: 'Er wird nicht gesendet und von deinem Handy entfernt.',
+    message: 'Er wird von deinem Handy entfernt und nicht gesendet.',
   },
   categories: {
     challenge: 'Challenge',

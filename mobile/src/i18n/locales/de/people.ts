@@ -1,7 +1,8 @@
 export const people = {
   discoverability: {
     label: 'Nachbarn dürfen mich finden',
-    description: 'Leute nahe deinen Projekten sehen Name und Bild, nie deinen Standort.',
+    description:
+      'Leute in der Nähe deiner Projekte sehen deinen Namen und dein Foto, nie deinen Standort.',
   },
   nearby: {
     title: 'Leute in der Nähe',

@@ -7,9 +7,9 @@ export const projects = {
     locationMessage: 'Ohne Standort kannst du nach Namen suchen oder eine Einladung nutzen.',
     emptyTitle: 'Hier gibt es noch keine Projekte',
     noOthersTitle: 'Keine weiteren Projekte hier',
-    emptyMessage: 'Suche nach Namen, um weiter weg zu schauen, oder nutze eine Einladung.',
+    emptyMessage: 'Weiter entfernte Projekte findest du über ihren Namen oder eine Einladung.',
     noMatchTitle: 'Kein Projekt mit diesem Namen',
-    noMatchMessage: 'Versuche einen Teil des Namens oder nutze deine Einladung.',
+    noMatchMessage: 'Versuche es mit einem Teil des Namens oder nutze deine Einladung.',
     discover: 'Projekte entdecken',
   },
   memberCount_one: '{{value}}\u00A0Nachbar',
@@ -41,7 +41,7 @@ export const projects = {
   statusChanges: {
     draft: {
       title: 'Wieder zum Entwurf machen?',
-      confirm: 'Projekt verbergen',
+      confirm: 'Projekt ausblenden',
       done: 'Das Projekt ist wieder ein Entwurf',
     },
     active: {
@@ -121,7 +121,7 @@ export const projects = {
       start:
         'Tippe auf die Karte, um die Ecken der Reihe nach zu setzen. Du brauchst mindestens drei.',
       adjust:
-        'Tippe auf die Karte für eine neue Ecke. Ziehe eine Ecke oder tippe sie an, um sie zu ändern.',
+        'Tippe auf die Karte, um eine Ecke zu setzen. Ziehe eine Ecke oder tippe sie zum Ändern an.',
       selected: 'Tippe auf die Karte, um diese Ecke dorthin zu verschieben.',
       zoomIn: 'Zoome hinein, um Ecken zu setzen, zu verschieben oder zu löschen.',
     },
@@ -136,7 +136,7 @@ export const projects = {
     },
   },
   searchByName: 'Nach Namen suchen',
-  tryPartOfName: 'Prüfe die Schreibweise oder versuche einen Teil des Namens.',
+  tryPartOfName: 'Prüfe die Schreibweise oder versuche es mit einem Teil des Namens.',
   notAllowed: {
     title: 'Für dich nicht verfügbar',
     message: 'Deine Rolle oder der Status des Projekts erlaubt das nicht.',
@@ -175,8 +175,8 @@ export const projects = {
       banned: 'Ausgeschlossen',
     },
     joinedOn: 'Seit {{date}}',
-    emptyTitle: 'Niemand gefunden',
-    emptyRoleMessage: 'Tippe unter Alle auf ein Mitglied, um diese Rolle zu vergeben.',
+    emptyTitle: 'Niemanden gefunden',
+    emptyRoleMessage: 'Tippe unter „Alle“ auf ein Mitglied, um diese Rolle zu vergeben.',
     viewProfile: 'Profil ansehen',
     changeRole: 'Rolle ändern',
     roleChanged: '{{name}} hat jetzt die Rolle {{role}}',

@@ -35,7 +35,7 @@ export const questionnaires = {
     },
     photo: {
       label: 'Foto',
-      instruction: 'Mach oder wähle Fotos',
+      instruction: 'Mach Fotos oder wähle welche aus',
     },
     location: {
       label: 'Standort',
@@ -57,7 +57,7 @@ export const questionnaires = {
   },
   closed: {
     title: 'Beendet',
-    message: 'Antworten ist nicht mehr möglich. Danke an alle, die mitgemacht haben.',
+    message: 'Antworten sind nicht mehr möglich. Danke an alle, die mitgemacht haben.',
   },
   answered: {
     title: 'Du hast geantwortet',
@@ -87,7 +87,7 @@ export const questionnaires = {
     submitAndStartNext: 'Absenden und weiter',
   },
   problems: {
-    answerMissing: 'Diese Frage braucht eine Antwort',
+    answerMissing: 'Bitte beantworte diese Frage',
     positionMissing: 'Setze den Pin oder nutze deinen Standort',
     textInvalid: 'Verwende höchstens {{limit}} Zeichen',
   },
@@ -99,7 +99,7 @@ export const questionnaires = {
   },
   thanks: {
     title: 'Danke!',
-    sent: 'Deine Antworten sind angekommen. Sie bringen die Nachbarschaft voran.',
+    sent: 'Deine Antworten sind angekommen. Sie bringen dein Viertel voran.',
     queued: 'Deine Antworten sind auf deinem Handy gesichert. Wir senden sie, sobald es geht.',
   },
   returned: {
@@ -134,9 +134,9 @@ export const questionnaires = {
     hint: 'Prüfe den Pin und füge Fotos hinzu. Die Projektleitung sieht deinen Namen.',
     locating: 'Standort wird gesucht…',
     accuracy: 'Auf {{value}}\u00A0m genau',
-    manualPin: 'Von Hand markiert',
+    manualPin: 'Pin von Hand gesetzt',
     poorAccuracy: 'Der Standort ist ungenau. Bestimme ihn neu oder verschiebe den Pin.',
-    noPermission: 'Der Standort ist für Nabura aus. Setze den Pin von Hand.',
+    noPermission: 'Der Standort ist für Nabura ausgeschaltet. Setze den Pin von Hand.',
   },
   uploadStates: {
     sent: 'Gesendet',
@@ -158,7 +158,7 @@ export const questionnaires = {
   },
   builder: {
     newTitle: 'Neuer Fragebogen',
-    editTitle: 'Fragebogen ändern',
+    editTitle: 'Fragebogen bearbeiten',
     copy: 'Kopie erstellen',
     title: 'Titel',
     titlePlaceholder: 'Worum geht es?',

@@ -9,7 +9,7 @@ export const settings = {
   },
   theme: {
     label: 'Darstellung',
-    description: 'System folgt deinem Handy',
+    description: '„System“ folgt deinem Handy',
     system: 'System',
     light: 'Hell',
     dark: 'Dunkel',
@@ -22,11 +22,11 @@ export const settings = {
     moderationNote: 'Du erfährst immer, wenn etwas von dir aus- oder wieder eingeblendet wird.',
     comments: {
       label: 'Kommentare',
-      description: 'Zu deinen Beiträgen und in deinen Gesprächen',
+      description: 'Zu deinen Beiträgen und in deinen Diskussionen',
     },
     likes: {
       label: 'Likes',
-      description: 'Wenn Nachbarn dein Beitrag gefällt',
+      description: 'Wenn jemandem dein Beitrag gefällt',
     },
     reviews: {
       label: 'Offizielle Antworten',
@@ -47,7 +47,7 @@ export const settings = {
   },
   privacyZones: {
     label: 'Privatzonen',
-    description: 'Orte, die deine Routen auslassen',
+    description: 'Orte, die nicht in deinen Routen erscheinen',
   },
   mapTelemetry: {
     label: 'Kartennutzung teilen',
@@ -56,12 +56,12 @@ export const settings = {
   },
   support: {
     title: 'Support kontaktieren',
-    description: 'Stell eine Frage oder nenne ein Problem',
+    description: 'Stell eine Frage oder schildere ein Problem',
     heading: 'Wie können wir helfen?',
     replyAddress: 'Wir antworten per E-Mail an {{email}}.',
     body: 'Deine Nachricht',
     placeholder: 'Was ist passiert, oder was möchtest du wissen?',
-    sent: 'Danke, deine Nachricht ist gesendet',
+    sent: 'Danke, deine Nachricht wurde gesendet',
   },
   download: {
     label: 'Meine Daten herunterladen',
@@ -82,12 +82,12 @@ export const settings = {
       device: 'Deine Privatzonen, Entwürfe und nicht gesendeten Einträge auf diesem Handy',
     },
     retainedContent:
-      'Deine Beiträge und Kommentare, als „ehemaliges Mitglied“, damit Gespräche verständlich bleiben.',
+      'Deine Beiträge und Kommentare, unter „ehemaliges Mitglied“, damit Diskussionen verständlich bleiben.',
     erasedContent:
       'Keiner deiner Beiträge und Kommentare. Sie verschwinden sofort, mit ihren Fotos.',
     includeContent: 'Auch meine Beiträge und Kommentare löschen',
     organiserMessage:
-      'Projekte und ihre Veranstaltungen bleiben, aber ohne Projektleitung wird ein Projekt geschlossen. Ernenne vorher eine weitere Person.',
+      'Projekte und ihre Veranstaltungen bleiben, aber ohne Projektleitung wird ein Projekt beendet. Ernenne vorher eine weitere Person.',
     confirmTitle: 'Dein Konto endgültig löschen?',
     confirm: 'Endgültig löschen',
     done: 'Dein Konto ist geschlossen. Danke fürs Mitmachen.',
@@ -118,8 +118,8 @@ export const settings = {
     message:
       'Deine Privatzonen und Entwürfe bleiben bis zu deiner Rückkehr auf diesem Handy. Wer sich sonst anmeldet, sieht sie nicht.',
     unsent_one:
-      '{{count}} Eintrag ist nicht gesendet. Er wartet hier, bis du dich wieder anmeldest.',
+      '{{count}} Eintrag wurde noch nicht gesendet. Er wartet hier, bis du dich wieder anmeldest.',
     unsent_other:
-      '{{count}} Einträge sind nicht gesendet. Sie warten hier, bis du dich wieder anmeldest.',
+      '{{count}} Einträge wurden noch nicht gesendet. Sie warten hier, bis du dich wieder anmeldest.',
   },
 };

@@ -1,6 +1,6 @@
 export const traces = {
   patterns: {
-    export: 'Geh- und Radmuster exportieren',
+    export: 'Fuß- und Radverkehr exportieren',
     title: 'Muster im Viertel',
     subtitle: 'Wo Menschen gehen und radeln',
     view: 'Karte einfärben nach',
@@ -27,7 +27,7 @@ export const traces = {
     walk: 'Losgehen',
     cycle: 'Losradeln',
     permissionMessage:
-      'Zum Aufzeichnen einer Route braucht es deinen Standort. Nabura nutzt ihn nie im Hintergrund.',
+      'Zum Aufzeichnen einer Route braucht Nabura deinen Standort, nutzt ihn aber nie im Hintergrund.',
     allow: 'Standort erlauben',
     offerTitle: 'Halte dein Zuhause privat',
     offerMessage:
@@ -60,7 +60,7 @@ export const traces = {
     errand: 'Besorgungen',
     leisure: 'Freizeit',
     school: 'Schule',
-    other: 'Anderes',
+    other: 'Sonstiges',
   },
   feelings: {
     '1': 'Sehr unangenehm',
@@ -70,7 +70,7 @@ export const traces = {
     '5': 'Sehr angenehm',
   },
   figures: {
-    monthKilometers: 'km im Monat',
+    monthKilometers: 'km diesen Monat',
     trips_one: 'Weg',
     trips_other: 'Wege',
     hours: 'Stunden',
@@ -91,30 +91,31 @@ export const traces = {
     tripCount_other: '{{count}}\u00A0Wege',
     emptyTitle: 'Noch keine Wege',
     emptyMessage:
-      'Zeichne einen Weg zu Fuß oder mit dem Rad auf und zeig, welche Straßen im Viertel zählen.',
+      'Zeichne einen Weg zu Fuß oder mit dem Rad auf und zeig, welche Straßen im Viertel wichtig sind.',
   },
   recording: {
     banner: 'Die Aufzeichnung endet, wenn du die App verlässt',
     walk: 'Dein Weg wird aufgezeichnet',
     cycle: 'Deine Fahrt wird aufgezeichnet',
     stop: 'Stopp',
-    follow: 'Meiner Position folgen',
+    follow: 'Meinem Standort folgen',
     stopTitle: 'Aufzeichnung beenden?',
     stopMessage: 'Danach kannst du deinen Weg prüfen und entscheiden, ob du ihn speicherst.',
     continue: 'Weiter aufzeichnen',
   },
   signal: {
     searching: {
-      title: 'Position wird gesucht…',
+      title: 'Standort wird gesucht…',
       message: 'Es geht los, sobald wir dich finden. Im Freien klappt das am schnellsten.',
     },
     weak: {
       title: 'Schwaches Signal',
-      message: 'Deine Linie geht weiter, sobald deine Position wieder genau ist.',
+      message: 'Deine Linie geht weiter, sobald dein Standort wieder genau ist.',
     },
     approximate: {
       title: 'Genauer Standort nötig',
-      message: 'Deine Position ist nur ungefähr bekannt. Erlaube Nabura den genauen Standort.',
+      message:
+        'Dein Standort ist nur ungefähr bekannt. Schalte den genauen Standort für Nabura ein.',
     },
     disabled: {
       title: 'Standort ist ausgeschaltet',
@@ -143,16 +144,16 @@ export const traces = {
   tooShort: {
     title: 'Zu kurz zum Speichern',
     message:
-      'Eine Route braucht mindestens 100\u00A0m und 1\u00A0Minute. Diese hatte {{distance}} in {{duration}} und wurde nicht gespeichert.',
+      'Eine Route muss mindestens 100\u00A0m lang sein und 1\u00A0Minute dauern. Bei dieser waren es {{distance}} in {{duration}}, daher wurde sie nicht gespeichert.',
     noFixTitle: 'Nichts aufgezeichnet',
-    noFixMessage: 'Die Aufzeichnung endete, bevor wir deine genaue Position hatten.',
+    noFixMessage: 'Die Aufzeichnung endete, bevor wir deinen genauen Standort hatten.',
   },
   sharing: {
     shared: 'Geteilt',
     sharedMessage:
       'Diese Linie, ihre Zeiten und deine Antworten. Nachbarn sehen nur Muster ab 3 Personen.',
     hidden: 'Bleibt auf deinem Handy',
-    hiddenMessage: 'Der Teil rund um deine Privatzonen. Er zählt nur in deinen eigenen Summen.',
+    hiddenMessage: 'Der Teil rund um deine Privatzonen. Er zählt nur für deine eigene Statistik.',
     nothingHidden: 'Dieser Weg berührt keine Privatzone',
     deviceOnly: 'Nur auf diesem Handy',
     deviceOnlyMessage:

@@ -10,9 +10,9 @@ export const challenges = {
     contributions_one: '{{count}}\u00A0contribution',
     contributions_other: '{{count}}\u00A0contributions',
     places_one: '{{count}}\u00A0place',
-    places_other: '{{count}} places',
-    trace_km_one: '{{count}} km traced',
-    trace_km_other: '{{count}} km traced',
+    places_other: '{{count}}\u00A0places',
+    trace_km_one: '{{count}}\u00A0km traced',
+    trace_km_other: '{{count}}\u00A0km traced',
   },
   metrics: {
     contributions: 'Contributions',

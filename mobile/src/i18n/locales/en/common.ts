@@ -79,7 +79,7 @@ export const common = {
     numbered: 'Photo {{number}} of {{total}}',
     remove: 'Remove photo {{number}}',
     shutter: 'Take the photo',
-    cameraDenied: 'The camera isn’t allowed, but you can choose an existing photo.',
+    cameraDenied: 'Camera access is off, but you can choose an existing photo.',
     cameraUnavailable: 'The camera isn’t available. Choose an existing photo instead.',
     importFailed: 'That photo couldn’t be added. Try another one.',
   },

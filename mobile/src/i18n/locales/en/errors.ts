@@ -19,7 +19,7 @@ export const errors = {
   questionnaire_locked: 'The questions can’t change once someone has answered.',
   response_exists: 'You’ve already answered this questionnaire.',
   payload_too_large: 'This is too large to send.',
-  unsupported_media_type: 'This kind of picture isn’t supported. Choose another photo.',
+  unsupported_media_type: 'We can’t open this kind of photo. Choose another one.',
   rate_limited: 'That was a lot of tries. Please wait a few minutes.',
   internal_error: 'Something went wrong on our side.',
   service_unavailable: 'Nabura isn’t available right now.',

@@ -39,7 +39,7 @@ export const invites = {
   scanner: {
     instruction: 'Point the camera at the QR code',
     otherCode: 'That QR code isn’t a Nabura invite',
-    denied: 'The camera isn’t allowed, but you can type the code.',
+    denied: 'Camera access is off, but you can type the code.',
     unavailable: 'The camera isn’t available, but you can type the code.',
   },
   invalid: {

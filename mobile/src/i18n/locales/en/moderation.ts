@@ -52,8 +52,8 @@ export const moderation = {
   },
   overview: {
     title: 'Overview',
-    members_one: 'participant',
-    members_other: 'participants',
+    members_one: 'member',
+    members_other: 'members',
     contributions_one: 'contribution',
     contributions_other: 'contributions',
     completed_one: 'done',

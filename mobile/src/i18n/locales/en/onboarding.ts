@@ -26,7 +26,7 @@ export const onboarding = {
     choosePhoto: 'Choose a photo',
     removePhoto: 'Remove photo',
     crashReports: 'Send crash reports',
-    crashReportsHint: 'They help us fix faults and hold no personal data.',
+    crashReportsHint: 'They help us fix faults and don’t include your name or location.',
     acceptTerms: 'I accept the community rules and have read the privacy notice',
     termsRequired: 'Accept the rules to continue',
     useOtherAddress: 'Use another e-mail address',

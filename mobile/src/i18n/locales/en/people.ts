@@ -1,7 +1,7 @@
 export const people = {
   discoverability: {
     label: 'Let neighbours find me',
-    description: 'People near your projects see your name and picture, never where you are.',
+    description: 'People near your projects see your name and photo, never where you are.',
   },
   nearby: {
     title: 'People nearby',

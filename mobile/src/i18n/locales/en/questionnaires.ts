@@ -115,7 +115,7 @@ export const questionnaires = {
   },
   deletion: {
     title: 'Delete this questionnaire?',
-    message: 'Answers that are still on someone’s phone can then no longer be sent.',
+    message: 'Any answers still on someone’s phone won’t be sent.',
   },
   response: {
     title: 'Response',
@@ -133,7 +133,7 @@ export const questionnaires = {
     locating: 'Finding your position…',
     accuracy: 'Accurate to {{value}}\u00A0m',
     manualPin: 'Pin placed by hand',
-    poorAccuracy: 'This position is rough. Take it again or move the pin.',
+    poorAccuracy: 'This position isn’t very accurate. Take it again or move the pin.',
     noPermission: 'Location is off for Nabura, so place the pin by hand.',
   },
   uploadStates: {

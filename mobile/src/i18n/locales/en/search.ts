@@ -7,6 +7,6 @@ export const search = {
   },
   empty: {
     title: 'Nothing found',
-    message: 'No contribution mentions “{{text}}”. Try fewer or other words.',
+    message: 'No contribution mentions “{{text}}”. Try fewer or different words.',
   },
 };

@@ -153,7 +153,7 @@ export const traces = {
       'This line, its times and your answers. Neighbours only see patterns of 3 or more people.',
     hidden: 'Stays on your phone',
     hiddenMessage: 'The part around your privacy zones. It only counts in your own totals.',
-    nothingHidden: 'This trip passes no privacy zone',
+    nothingHidden: 'This trip doesn’t cross a privacy zone',
     deviceOnly: 'Only on this phone',
     deviceOnlyMessage:
       'Your privacy zones cover this whole trip, so none of it is shared. Your history keeps its distance, time and answers.',

@@ -21,7 +21,8 @@ export const challenges = {
     trace_km: 'Kilomètres',
   },
   rules: {
-    contributions: 'Chaque idée, lieu, signalement et bâtiment ajouté à ce projet compte.',
+    contributions:
+      'Idées, lieux, signalements et bâtiments\u00A0: tout ce qui est ajouté à ce projet compte.',
     places: 'Chaque lieu ajouté à ce projet compte.',
     trace_km: 'Chaque trajet enregistré à pied ou à vélo compte, hors zones privées.',
   },

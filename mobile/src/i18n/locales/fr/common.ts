@@ -55,8 +55,8 @@ export const common = {
     title: 'Le chargement a échoué',
     offlineTitle: 'Vous êtes hors ligne',
     offlineMessage: 'Cette page se chargera dès le retour de la connexion.',
-    unavailableTitle: 'Plus disponible',
-    unavailableMessage: 'Ce contenu a peut-être été supprimé ou masqué.',
+    unavailableTitle: 'Contenu indisponible',
+    unavailableMessage: 'Il a peut-être été supprimé ou masqué.',
   },
   discardChanges: {
     title: 'Abandonner vos modifications\u00A0?',
@@ -64,7 +64,7 @@ export const common = {
     keepEditing: 'Continuer à modifier',
   },
   joinPrompt: {
-    title: 'Rejoindre {{project}}\u00A0?',
+    title: 'Rejoindre «\u00A0{{project}}\u00A0»\u00A0?',
     message:
       'Les membres peuvent publier, répondre aux questionnaires et relever des défis. Vous pouvez partir à tout moment.',
   },
@@ -80,7 +80,7 @@ export const common = {
     remove: 'Retirer la photo {{number}}',
     shutter: 'Déclencher',
     cameraDenied:
-      'L’appareil photo n’est pas autorisé, mais vous pouvez choisir une photo existante.',
+      'L’accès à l’appareil photo est désactivé, mais vous pouvez choisir une photo existante.',
     cameraUnavailable: 'L’appareil photo est indisponible. Choisissez une photo existante.',
     importFailed: 'Cette photo n’a pas pu être ajoutée. Essayez-en une autre.',
   },
@@ -89,9 +89,9 @@ export const common = {
     locate: 'Utiliser ma position',
     placePin: 'Touchez la carte pour placer le repère',
     adjustPin: 'Déplacez le repère ou touchez la carte',
-    allow: 'Autoriser la position pendant l’utilisation de l’app',
+    allow: 'Autorisez la localisation pendant l’utilisation de l’app',
     blockedMessage:
-      'La position est désactivée pour Nabura. Vous pouvez l’autoriser dans les réglages de votre téléphone.',
+      'La localisation est désactivée pour Nabura. Vous pouvez l’autoriser dans les réglages de votre téléphone.',
     disabled: 'La localisation est désactivée sur ce téléphone.',
     unavailable: 'Nous n’avons pas trouvé votre position. Réessayez à l’extérieur.',
   },
@@ -99,8 +99,8 @@ export const common = {
     required: 'Veuillez remplir ce champ',
     invalid: 'Veuillez vérifier ce champ',
     email: 'Saisissez une adresse comme vous@example.org',
-    textTooShort: 'Utilisez au moins {{limit}} caractères',
-    textTooLong: 'Utilisez au plus {{limit}} caractères',
+    textTooShort: 'Saisissez au moins {{limit}} caractères',
+    textTooLong: 'Ne dépassez pas {{limit}} caractères',
     tooSmall: 'Le minimum est {{limit}}',
     tooBig: 'Le maximum est {{limit}}',
   },

@@ -41,7 +41,7 @@ export const contributions = {
     title: 'Titre',
     titlePlaceholders: {
       idea: 'Votre idée en quelques mots',
-      place: 'Comment appelez-vous ce lieu\u00A0?',
+      place: 'Le nom de ce lieu',
       report: 'Quel est le problème\u00A0?',
       building: 'De quel bâtiment s’agit-il\u00A0?',
     },
@@ -61,13 +61,13 @@ export const contributions = {
     privacyZoneTitle: 'Ce repère est dans l’une de vos zones privées',
     privacyZoneMessage:
       'Tout le monde verra cet endroit et son adresse avec votre nom. Déplacez le repère s’il indique votre domicile.',
-    similar: 'Déjà publié tout près. Le soutenir plutôt\u00A0?',
-    draftRestored: 'Nous avons gardé votre brouillon, vous pouvez continuer.',
+    similar: 'Déjà publié tout près. Et si vous ajoutiez plutôt un j’aime\u00A0?',
+    draftRestored: 'Nous avons gardé votre brouillon\u00A0: vous pouvez continuer.',
   },
   detail: {
     openProject: 'Voir le projet',
     officialReply: 'réponse de l’organisateur',
-    replyOfficially: 'Répondre en tant qu’organisateur',
+    replyOfficially: 'Répondre officiellement',
   },
   comments: {
     title: 'Commentaires',

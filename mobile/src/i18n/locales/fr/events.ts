@@ -11,7 +11,7 @@ export const events = {
   empty: {
     upcoming: {
       title: 'Rien de prévu pour l’instant',
-      message: 'Les événements de vos projets et près de chez vous apparaîtront ici.',
+      message: 'Les événements de vos projets et ceux des environs apparaîtront ici.',
     },
     own: {
       title: 'Votre agenda est vide',

@@ -11,7 +11,7 @@ export const feed = {
   empty: {
     title: 'Rien ici pour l’instant',
     contributions: 'Lancez-vous et ajoutez quelque chose à la carte.',
-    organiserItems: 'Dès qu’un organisateur prévoit quelque chose, vous le verrez ici.',
+    organiserItems: 'Dès qu’un organisateur prévoira quelque chose, vous le verrez ici.',
     showAll: 'Tout afficher',
   },
 };

@@ -2,7 +2,7 @@ export const invites = {
   entry: {
     title: 'Utiliser une invitation',
     message:
-      'Une invitation d’un voisin ou par courrier\u00A0? Scannez son code QR ou saisissez le code.',
+      'Vous avez reçu une invitation d’un voisin ou par courrier\u00A0? Scannez son code QR ou saisissez le code.',
     scan: 'Scanner le code QR',
     code: 'Code d’invitation',
     codePlaceholder: 'ABCD 2345',
@@ -42,7 +42,7 @@ export const invites = {
   scanner: {
     instruction: 'Visez le code QR',
     otherCode: 'Ce code QR n’est pas une invitation Nabura',
-    denied: 'L’appareil photo n’est pas autorisé, mais vous pouvez saisir le code.',
+    denied: 'L’accès à l’appareil photo est désactivé, mais vous pouvez saisir le code.',
     unavailable: 'L’appareil photo est indisponible, mais vous pouvez saisir le code.',
   },
   invalid: {

@@ -10,15 +10,16 @@ export const moderation = {
       completed: 'Qu’est-ce qui a été fait\u00A0?',
       rejected: 'Pourquoi, et que peut-on faire à la place\u00A0?',
     },
-    audience: 'Tout le monde peut la lire. L’auteur et les personnes qui ont aimé sont prévenus.',
+    audience:
+      'Tout le monde pourra la lire. L’auteur et les personnes qui ont aimé la contribution seront prévenus.',
     history: 'Réponses précédentes',
     publish: 'Publier la réponse',
     published: 'Votre réponse est publiée',
   },
   flag: {
     titles: {
-      contribution: 'Signaler la contribution',
-      comment: 'Signaler le commentaire',
+      contribution: 'Signaler un abus',
+      comment: 'Signaler un abus',
       person: 'Signaler cette personne',
     },
     reason: 'Quel est le problème\u00A0?',
@@ -34,7 +35,7 @@ export const moderation = {
     audience:
       'Les organisateurs et l’assistance l’examineront. Ni les organisateurs ni la personne concernée ne voient votre nom.',
     sent: 'Merci de nous avoir prévenus',
-    notePlaceholder: 'Savoir ce qui s’est passé nous aide',
+    notePlaceholder: 'Dites-nous ce qui s’est passé',
   },
   block: {
     title: 'Personnes bloquées',
@@ -42,11 +43,12 @@ export const moderation = {
     introduction:
       'Vous ne voyez ni leurs contributions, ni leurs commentaires, ni leurs actualités. Elles n’en savent rien.',
     emptyTitle: 'Vous n’avez bloqué personne',
-    emptyMessage: 'Si quelqu’un vous importune, ouvrez son profil et choisissez Bloquer.',
+    emptyMessage:
+      'Si quelqu’un vous importune, ouvrez son profil et choisissez «\u00A0Bloquer\u00A0».',
     action: 'Bloquer',
     confirmTitle: 'Bloquer {{name}}\u00A0?',
     confirmMessage:
-      'Vous ne verrez plus ses contributions, commentaires ni actualités. Cette personne n’en saura rien, et vous pouvez annuler dans Réglages.',
+      'Vous ne verrez plus ses contributions, ses commentaires ni ses actualités. Cette personne n’en saura rien, et vous pourrez la débloquer dans Réglages.',
     blocked: 'Vous avez bloqué {{name}}',
     unblock: 'Débloquer',
     unblocked: 'Vous avez débloqué {{name}}',
@@ -75,7 +77,8 @@ export const moderation = {
     themes: 'Idées par thème',
     topIdeas: 'Idées les plus aimées',
     noIdeasTitle: 'Pas encore d’idées',
-    noIdeasMessage: 'Les thèmes et les favorites apparaîtront dès que les voisins publieront.',
+    noIdeasMessage:
+      'Les thèmes et les idées préférées apparaîtront dès que les voisins publieront.',
   },
   queue: {
     title: 'Modération',
@@ -100,8 +103,8 @@ export const moderation = {
       'Cette personne ne pourra plus rejoindre le projet, publier ni commenter avant la levée de l’exclusion.',
     banHidesContent: 'Le contenu signalé sera aussi masqué.',
     banned: 'Vous avez exclu {{name}}',
-    emptyTitle: 'Rien à signaler',
-    emptyMessage: 'Quand des voisins signalent un abus dans ce projet, il vous attend ici.',
+    emptyTitle: 'Tout est en ordre',
+    emptyMessage: 'Les abus signalés par les voisins dans ce projet apparaîtront ici.',
   },
   hidden: {
     noReason: 'Masqué sans motif',

@@ -15,7 +15,7 @@ export const notifications = {
   kinds: {
     comment: '{{name}} a commenté',
     reply: '{{name}} a aussi commenté',
-    like: '{{name}} aime',
+    like: '{{name}} aime votre contribution',
     review: 'Réponse de l’organisateur',
     contribution_hidden: 'Votre contribution a été masquée',
     contribution_restored: 'Votre contribution est de nouveau visible',
@@ -28,8 +28,8 @@ export const notifications = {
     challenge_changed: 'Défi modifié',
     questionnaire_opened: 'Nouveau questionnaire',
   },
-  likeWithOthers_one: '{{name}} et {{count}} autre personne aiment',
-  likeWithOthers_other: '{{name}} et {{count}} autres aiment',
+  likeWithOthers_one: '{{name}} et {{count}} autre personne aiment votre contribution',
+  likeWithOthers_other: '{{name}} et {{count}} autres personnes aiment votre contribution',
   permission: {
     title: 'Les rappels sont désactivés',
     message:
@@ -38,16 +38,16 @@ export const notifications = {
   },
   channels: {
     reminders: 'Rappels',
-    zoneAlerts: 'Zones de projet',
+    zoneAlerts: 'Zones des projets',
   },
   reminders: {
     event: 'Ce {{weekday}} à {{time}} · {{place}}',
     challenge: 'Ce défi se termine {{weekday}} à {{time}}. Vous pouvez encore y arriver.',
     questionnaire:
-      'Ce questionnaire ferme {{weekday}} à {{time}}. Il est encore temps de répondre.',
+      'Ce questionnaire sera clos {{weekday}} à {{time}}. Il est encore temps de répondre.',
   },
   zoneAlert: {
-    title: 'Vous êtes dans la zone de {{project}}',
+    title: 'Vous êtes dans la zone du projet «\u00A0{{project}}\u00A0»',
     body: 'Vous remarquez quelque chose\u00A0? Ajoutez-le à la carte.',
   },
 };

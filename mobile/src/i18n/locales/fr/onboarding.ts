@@ -26,7 +26,7 @@ export const onboarding = {
     choosePhoto: 'Choisir une photo',
     removePhoto: 'Retirer la photo',
     crashReports: 'Envoyer les rapports de plantage',
-    crashReportsHint: 'Ils nous aident à corriger les erreurs, sans aucune donnée personnelle.',
+    crashReportsHint: 'Ils nous aident à corriger les erreurs, sans votre nom ni votre position.',
     acceptTerms: 'J’accepte les règles de la communauté et j’ai lu la politique de confidentialité',
     termsRequired: 'Acceptez les règles pour continuer',
     useOtherAddress: 'Utiliser une autre adresse e-mail',
@@ -34,7 +34,7 @@ export const onboarding = {
   location: {
     title: 'Découvrez ce qui se passe autour de vous',
     nearby: {
-      title: 'Trouvez les projets et idées proches',
+      title: 'Trouvez des projets et des idées à proximité',
       message: 'Pour les chercher, votre position est arrondie à un kilomètre environ.',
     },
     foreground: {
@@ -45,6 +45,6 @@ export const onboarding = {
       title: 'Votre domicile reste privé',
       message: 'Les zones privées l’excluent des trajets que vous partagez.',
     },
-    allow: 'Autoriser la position',
+    allow: 'Autoriser la localisation',
   },
 };

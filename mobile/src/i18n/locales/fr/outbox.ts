@@ -1,7 +1,7 @@
 export const outbox = {
   title: 'Non envoyés',
   introduction: 'Tout reste en sécurité sur votre téléphone jusqu’à l’envoi.',
-  retryAll: 'Tout réessayer',
+  retryAll: 'Tout renvoyer',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   empty: {

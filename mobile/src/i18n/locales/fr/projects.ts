@@ -3,7 +3,7 @@ export const projects = {
     joined: 'Vos projets',
     nearby: 'À proximité',
     insideZone: 'vous\u00A0y\u00A0êtes',
-    locationTitle: 'Voyez ce qui est près de vous',
+    locationTitle: 'Découvrez les environs',
     locationMessage:
       'Sans votre position, vous pouvez chercher par nom ou utiliser une invitation.',
     emptyTitle: 'Pas encore de projet ici',
@@ -63,21 +63,22 @@ export const projects = {
     contact: 'Contacter l’assistance',
   },
   detail: {
-    welcome: 'Bienvenue dans {{project}}',
+    welcome: 'Bienvenue dans le projet «\u00A0{{project}}\u00A0»',
     contribute: 'Contribuer',
     invite: 'Inviter',
     bannedTitle: 'Vous ne pouvez pas participer à ce projet',
-    bannedMessage: 'Un organisateur vous en a exclu. Vous pouvez toujours le consulter.',
+    bannedMessage:
+      'Un organisateur a décidé de vous en exclure. Vous pouvez toujours consulter le projet.',
     closedTitle: 'Ce projet est clos',
     draftTitle: 'Pas encore publié',
   },
   leave: {
     action: 'Quitter le projet',
-    title: 'Quitter {{project}}\u00A0?',
+    title: 'Quitter «\u00A0{{project}}\u00A0»\u00A0?',
     message: 'Vos contributions restent, et vous pourrez revenir plus tard.',
     finalMessage: 'Vos contributions restent. Vous ne pourrez revenir que si le projet est ouvert.',
     confirm: 'Quitter',
-    done: 'Vous avez quitté {{project}}',
+    done: 'Vous avez quitté «\u00A0{{project}}\u00A0»',
   },
   tools: {
     title: 'Gérer le projet',
@@ -104,7 +105,8 @@ export const projects = {
     professional: 'Projet professionnel',
     professionalHint: 'Avec des enquêteurs et des enquêtes de terrain.',
     zoneRequired: 'Dessinez ou importez la zone du projet',
-    draftNote: 'Votre projet commence en brouillon. Personne ne le voit avant sa publication.',
+    draftNote:
+      'Votre projet est d’abord un brouillon. Personne d’autre ne le voit avant sa publication.',
     saved: 'Modifications enregistrées',
   },
   zone: {
@@ -154,7 +156,7 @@ export const projects = {
     chooseAnother: 'Choisir un autre fichier',
     errors: {
       notGeoJson:
-        '{{file}} n’est pas un GeoJSON, est incomplet ou contient une faute de frappe. Exportez le contour en GeoJSON (UTF-8) et réessayez.',
+        '{{file}} n’est pas au format GeoJSON, est incomplet ou contient une faute de frappe. Exportez le contour en GeoJSON (UTF-8) et réessayez.',
       notWgs84:
         '{{file}} utilise un autre système de coordonnées. Exportez-le en WGS\u00A084 (EPSG:4326) et réessayez.',
       noAreas:
@@ -174,10 +176,10 @@ export const projects = {
     },
     joinedOn: 'Depuis le {{date}}',
     emptyTitle: 'Aucun membre trouvé',
-    emptyRoleMessage: 'Touchez un membre dans Tous pour lui donner ce rôle.',
+    emptyRoleMessage: 'Sélectionnez un membre dans «\u00A0Tous\u00A0» pour lui donner ce rôle.',
     viewProfile: 'Voir le profil',
-    changeRole: 'Changer de rôle',
-    roleChanged: '{{name}} a maintenant le rôle {{role}}',
+    changeRole: 'Modifier le rôle',
+    roleChanged: '{{name}} a maintenant le rôle «\u00A0{{role}}\u00A0»',
     stepDown: 'Quitter ce rôle',
     stepDownTitle: 'Quitter le rôle d’organisateur\u00A0?',
     stepDownMessage:

@@ -3,7 +3,7 @@ export const questionnaires = {
   facts: {
     questionCount_one: '{{count}}\u00A0question',
     questionCount_other: '{{count}}\u00A0questions',
-    opens: 'ouvre le {{date}}',
+    opens: 'dès le {{date}}',
     closes: 'jusqu’au {{date}}',
     closed: 'clos',
     photoCount_one: '{{count}}\u00A0photo',
@@ -84,12 +84,12 @@ export const questionnaires = {
     next: 'Suivant',
     review: 'Vérifier',
     submit: 'Envoyer',
-    submitAndStartNext: 'Envoyer et enchaîner',
+    submitAndStartNext: 'Envoyer et continuer',
   },
   problems: {
     answerMissing: 'Cette question attend une réponse',
     positionMissing: 'Placez le repère ou utilisez votre position',
-    textInvalid: 'Utilisez au plus {{limit}} caractères',
+    textInvalid: 'Ne dépassez pas {{limit}} caractères',
   },
   review: {
     title: 'Vérifiez vos réponses',
@@ -135,11 +135,11 @@ export const questionnaires = {
     locating: 'Recherche de la position…',
     accuracy: 'Précision de {{value}}\u00A0m',
     manualPin: 'Repère placé à la main',
-    poorAccuracy: 'Cette position est imprécise. Relevez-la à nouveau ou déplacez le repère.',
+    poorAccuracy: 'Cette position est imprécise. Relevez-la de nouveau ou déplacez le repère.',
     noPermission: 'La localisation est désactivée pour Nabura\u00A0: placez le repère à la main.',
   },
   uploadStates: {
-    sent: 'Envoyé',
+    sent: 'Envoyée',
     pending: 'En attente',
     failed: 'Échec',
   },

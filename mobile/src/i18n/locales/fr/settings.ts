@@ -9,7 +9,7 @@ export const settings = {
   },
   theme: {
     label: 'Apparence',
-    description: 'Système suit votre téléphone',
+    description: '«\u00A0Système\u00A0» suit votre téléphone',
     system: 'Système',
     light: 'Clair',
     dark: 'Sombre',
@@ -86,16 +86,16 @@ export const settings = {
       'Ni vos contributions ni vos commentaires. Ils disparaissent aussitôt, avec leurs photos.',
     includeContent: 'Supprimer aussi mes contributions et commentaires',
     organiserMessage:
-      'Les projets et leurs événements restent, mais un projet ferme au départ de son dernier organisateur. Nommez-en d’abord un autre.',
+      'Les projets et leurs événements restent, mais un projet est clos au départ de son dernier organisateur. Nommez-en d’abord un autre.',
     confirmTitle: 'Supprimer définitivement votre compte\u00A0?',
     confirm: 'Supprimer définitivement',
     done: 'Votre compte est fermé. Merci d’avoir participé.',
     organiserTitle_one: 'Vous organisez {{count}} projet',
     organiserTitle_other: 'Vous organisez {{count}} projets',
     confirmRetaining:
-      'Votre profil et vos données personnelles seront effacés. Vos contributions et commentaires resteront, sans votre nom. Cette action est irréversible.',
+      'Votre profil et vos données personnelles seront effacés. Vos contributions et commentaires resteront, sans votre nom. Cette action est définitive.',
     confirmErasing:
-      'Votre profil, vos données personnelles, vos contributions et vos commentaires seront tous effacés. Cette action est irréversible.',
+      'Votre profil, vos données personnelles, vos contributions et vos commentaires seront tous effacés. Cette action est définitive.',
   },
   about: {
     title: 'À propos de Nabura',

@@ -29,9 +29,9 @@ export const traces = {
     permissionMessage:
       'Pour enregistrer un tracé, il faut votre position. Nabura ne l’utilise jamais en arrière-plan.',
     allow: 'Autoriser la localisation',
-    offerTitle: 'Gardez votre domicile pour vous',
+    offerTitle: 'Ne dévoilez pas votre domicile',
     offerMessage:
-      'Une zone privée retire les abords d’un lieu de vos tracés avant qu’ils ne quittent votre téléphone.',
+      'Une zone privée retire de vos tracés les abords d’un lieu, avant qu’ils ne quittent votre téléphone.',
     offerSkip: 'Enregistrer sans zone',
   },
   modes: {
@@ -41,23 +41,23 @@ export const traces = {
   },
   titles: {
     walk: {
-      commute: 'À pied au travail',
-      errand: 'Courses à pied',
+      commute: 'Au travail à pied',
+      errand: 'Achats à pied',
       leisure: 'Promenade',
-      school: 'À pied à l’école',
+      school: 'À l’école à pied',
       other: 'Trajet à pied',
     },
     cycle: {
-      commute: 'À vélo au travail',
-      errand: 'Courses à vélo',
+      commute: 'Au travail à vélo',
+      errand: 'Achats à vélo',
       leisure: 'Balade à vélo',
-      school: 'À vélo à l’école',
+      school: 'À l’école à vélo',
       other: 'Trajet à vélo',
     },
   },
   purposes: {
     commute: 'Travail',
-    errand: 'Courses',
+    errand: 'Achats',
     leisure: 'Loisirs',
     school: 'École',
     other: 'Autre',
@@ -95,8 +95,8 @@ export const traces = {
   },
   recording: {
     banner: 'L’enregistrement s’arrête si vous quittez l’app',
-    walk: 'Marche en cours d’enregistrement',
-    cycle: 'Trajet à vélo en cours d’enregistrement',
+    walk: 'Trajet à pied en cours',
+    cycle: 'Trajet à vélo en cours',
     stop: 'Arrêter',
     follow: 'Suivre ma position',
     stopTitle: 'Arrêter l’enregistrement\u00A0?',
@@ -106,7 +106,8 @@ export const traces = {
   signal: {
     searching: {
       title: 'Recherche de votre position…',
-      message: 'L’enregistrement démarre dès que nous vous trouvons. C’est plus rapide dehors.',
+      message:
+        'L’enregistrement démarrera dès que nous aurons votre position. C’est plus rapide dehors.',
     },
     weak: {
       title: 'Signal faible',
@@ -196,7 +197,7 @@ export const traces = {
       'Vos prochains trajets dans ce secteur seront partagés en entier. Ce qui a été retiré le reste.',
     deviceMessage:
       'Nous ne recevons jamais vos zones\u00A0: ajoutez-les de nouveau sur un autre téléphone ou après une réinstallation.',
-    trimmingTitle: 'Vos trajets précédents restent à couper',
+    trimmingTitle: 'Vos zones ne sont pas encore retirées des anciens trajets',
     trimmingMessage: 'Cela se fait tout seul tant que l’app est ouverte et connectée.',
     saveAndStart: 'Enregistrer et démarrer',
     centerRequired: 'Choisissez le centre de la zone',

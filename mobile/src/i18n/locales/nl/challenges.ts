@@ -21,13 +21,13 @@ export const challenges = {
     trace_km: 'Kilometers',
   },
   rules: {
-    contributions: 'Elk idee, elke plek, melding en elk gebouw in dit project telt mee.',
+    contributions: 'Alle ideeën, plekken, meldingen en gebouwen in dit project tellen mee.',
     places: 'Elke plek die aan dit project wordt toegevoegd, telt mee.',
     trace_km: 'Elke opgenomen wandeling of fietstocht telt mee, behalve binnen privacyzones.',
   },
   nextStep: {
-    contributions: 'Voeg een bijdrage toe',
-    places: 'Voeg een plek toe',
+    contributions: 'Bijdrage toevoegen',
+    places: 'Plek toevoegen',
     trace_km: 'Ga wandelen of fietsen',
   },
   progress: 'Jouw voortgang',
@@ -41,7 +41,7 @@ export const challenges = {
   completed: {
     badge: 'Gehaald',
     title: 'Het is je gelukt!',
-    message: 'Bedankt dat je je buurt vooruit helpt.',
+    message: 'Bedankt dat je je buurt vooruithelpt.',
   },
   group: {
     title: 'Samen',
@@ -56,8 +56,8 @@ export const challenges = {
     completed_one: 'haalde het',
     completed_other: 'haalden het',
   },
-  join: 'Doe mee',
-  leave: 'Stop met de uitdaging',
+  join: 'Meedoen',
+  leave: 'Niet meer meedoen',
   delete: {
     action: 'Uitdaging verwijderen',
     title: 'Deze uitdaging verwijderen?',
@@ -68,7 +68,7 @@ export const challenges = {
     createTitle: 'Nieuwe uitdaging',
     editTitle: 'Uitdaging bewerken',
     titlePlaceholder: 'Vijf favoriete plekken',
-    metric: 'Wat telt mee',
+    metric: 'Wat meetelt',
     target: 'Doel per persoon',
     targetError: 'Vul een heel getal in van 1 tot en met {{limit}}',
   },

@@ -22,7 +22,7 @@ export const common = {
     share: 'Delen',
     tryAgain: 'Opnieuw proberen',
     showMore: 'Meer tonen',
-    select: 'Kies…',
+    select: 'Kiezen…',
   },
   all: 'Alles',
   loading: 'Bezig met laden',
@@ -49,7 +49,7 @@ export const common = {
     pending: 'Wacht op verzending',
     sending: 'Bezig met verzenden…',
     failed: 'Verzenden mislukt – opnieuw',
-    queued: 'Bewaard op je telefoon. We versturen het zodra het kan.',
+    queued: 'Opgeslagen op je telefoon. We versturen het zodra het kan.',
   },
   loadError: {
     title: 'Laden is niet gelukt',
@@ -60,11 +60,11 @@ export const common = {
   },
   discardChanges: {
     title: 'Wijzigingen weggooien?',
-    message: 'Wat je hier hebt ingevuld, wordt niet bewaard.',
+    message: 'Wat je hier hebt ingevuld, wordt niet opgeslagen.',
     keepEditing: 'Verder bewerken',
   },
   joinPrompt: {
-    title: 'Meedoen met {{project}}?',
+    title: 'Meedoen aan {{project}}?',
     message:
       'Leden kunnen bijdragen plaatsen, vragenlijsten invullen en meedoen aan uitdagingen. Je kunt altijd weer stoppen.',
   },
@@ -79,7 +79,7 @@ export const common = {
     numbered: 'Foto {{number}} van {{total}}',
     remove: 'Foto {{number}} verwijderen',
     shutter: 'Maak de foto',
-    cameraDenied: 'De camera is niet toegestaan, maar je kunt een bestaande foto kiezen.',
+    cameraDenied: 'Nabura mag de camera niet gebruiken, maar je kunt een bestaande foto kiezen.',
     cameraUnavailable: 'De camera is niet beschikbaar. Kies een bestaande foto.',
     importFailed: 'Die foto kon niet worden toegevoegd. Probeer een andere.',
   },
@@ -88,15 +88,15 @@ export const common = {
     locate: 'Mijn positie gebruiken',
     placePin: 'Tik op de kaart om de pin te plaatsen',
     adjustPin: 'Sleep de pin of tik op de kaart',
-    allow: 'Sta locatie toe tijdens gebruik van de app',
+    allow: 'Sta locatie toe bij gebruik van de app',
     blockedMessage:
       'Locatie staat uit voor Nabura. Je kunt dit toestaan in de instellingen van je telefoon.',
     disabled: 'Locatie staat uit op deze telefoon.',
     unavailable: 'We konden je positie niet vinden. Probeer het buiten opnieuw.',
   },
   validation: {
-    required: 'Vul dit in',
-    invalid: 'Controleer dit',
+    required: 'Vul dit nog even in',
+    invalid: 'Kijk dit even na',
     email: 'Vul een e-mailadres in zoals jij@example.org',
     textTooShort: 'Gebruik minstens {{limit}} tekens',
     textTooLong: 'Gebruik hoogstens {{limit}} tekens',
@@ -113,7 +113,7 @@ export const common = {
   language: 'Taal',
   crash: {
     title: 'Er ging iets mis',
-    message: 'Sorry daarvoor. Je concepten en niet verzonden items zijn veilig.',
+    message: 'Sorry! Je concepten en alles wat nog niet is verzonden, zijn veilig.',
     restart: 'Opnieuw starten',
   },
 };

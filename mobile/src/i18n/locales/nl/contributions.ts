@@ -57,17 +57,17 @@ export const contributions = {
     addressPlaceholder: 'Straat en huisnummer',
     photoRequired: 'Voeg minstens één foto toe',
     locationRequired: 'Zet de pin op de kaart',
-    outsideZone: 'Deze plek ligt buiten het projectgebied. Plaatsen kan gewoon.',
+    outsideZone: 'Deze plek ligt buiten het projectgebied. Je kunt je bijdrage toch plaatsen.',
     privacyZoneTitle: 'Deze pin staat in een van je privacyzones',
     privacyZoneMessage:
       'Iedereen ziet deze plek en het adres met jouw naam erbij. Verplaats de pin als die je huis aanwijst.',
-    similar: 'Dit staat al in de buurt. Liever een like geven?',
+    similar: 'Dit is vlakbij al geplaatst. Liever een like geven?',
     draftRestored: 'We hebben je concept bewaard, dus je kunt verder.',
   },
   detail: {
     openProject: 'Project bekijken',
     officialReply: 'antwoord van de organisator',
-    replyOfficially: 'Antwoord als organisator',
+    replyOfficially: 'Antwoorden als organisator',
   },
   comments: {
     title: 'Reacties',

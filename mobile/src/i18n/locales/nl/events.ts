@@ -21,7 +21,7 @@ export const events = {
       title: 'Nog niets om op terug te kijken',
       message: 'Evenementen komen hier te staan als ze voorbij zijn.',
     },
-    findProject: 'Zoek een project',
+    findProject: 'Project zoeken',
     showUpcoming: 'Bekijk wat eraan komt',
   },
   goingCount_one: '{{count}}\u00A0komt',
@@ -47,7 +47,7 @@ export const events = {
   organisedBy: 'Project',
   addToCalendar: 'Zet in je agenda',
   attendees: {
-    title: 'Wie komen er',
+    title: 'Wie er komen',
     closedTitle: 'Wie zich had aangemeld',
     going: 'Ja',
     maybe: 'Misschien',

@@ -5,13 +5,13 @@ export const feed = {
   join: {
     title: 'Het begint met een project',
     message: 'Hier verschijnen ideeën, plekken en evenementen van je buren.',
-    action: 'Doe mee met een project in de buurt',
+    action: 'Doe mee aan een project in de buurt',
     hint: 'Leden kunnen bijdragen en meepraten.',
   },
   empty: {
     title: 'Hier is nog niets',
-    contributions: 'Wees de eerste die iets op de kaart zet.',
-    organiserItems: 'Als een organisator iets plant, zie je het hier.',
+    contributions: 'Zet als eerste iets op de kaart.',
+    organiserItems: 'Zodra een organisator iets op de agenda zet, zie je het hier.',
     showAll: 'Alles tonen',
   },
 };

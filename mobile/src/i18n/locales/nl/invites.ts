@@ -1,7 +1,7 @@
 export const invites = {
   entry: {
     title: 'Uitnodiging gebruiken',
-    message: 'Een uitnodiging van een buur of in een brief? Scan de QR-code of typ de code.',
+    message: 'Uitgenodigd door een buur of per brief? Scan de QR-code of typ de code.',
     scan: 'QR-code scannen',
     code: 'Uitnodigingscode',
     codePlaceholder: 'ABCD 2345',
@@ -21,11 +21,11 @@ export const invites = {
   qrCode: 'QR-code',
   draftNote: 'Deze link werkt zodra je het project publiceert.',
   share: 'Uitnodiging delen',
-  shareMessage: 'Doe mee met ‘{{project}}’ op Nabura met de code {{code}} of deze link: {{url}}',
+  shareMessage: 'Doe mee aan ‘{{project}}’ op Nabura met de code {{code}} of deze link: {{url}}',
   revoke: {
     replace: 'Intrekken en nieuwe code maken',
     title: 'Deze uitnodiging intrekken?',
-    message: 'De link en de code werken dan niet meer. Wie al meedoet, blijft deelnemer.',
+    message: 'De link en de code werken dan niet meer. Wie al meedoet, blijft lid.',
     confirm: 'Intrekken',
     done: '{{code}} werkt niet meer',
   },
@@ -34,18 +34,18 @@ export const invites = {
     until: 'Tot {{date}}',
     revoke: '{{code}} intrekken',
     emptyTitle: 'Geen actieve uitnodigingen',
-    emptyMessage: 'Een uitnodiging staat hier tot ze verloopt of wordt ingetrokken.',
+    emptyMessage: 'Uitnodigingen staan hier tot ze verlopen of worden ingetrokken.',
   },
   scanner: {
     instruction: 'Richt de camera op de QR-code',
     otherCode: 'Die QR-code is geen Nabura-uitnodiging',
-    denied: 'De camera is niet toegestaan, maar je kunt de code typen.',
+    denied: 'Nabura mag de camera niet gebruiken, maar je kunt de code typen.',
     unavailable: 'De camera is niet beschikbaar, maar je kunt de code typen.',
   },
   invalid: {
     message:
-      'Misschien is ze verlopen of verkeerd getypt. Vraag een nieuwe, of zoek het project zelf op.',
-    findProject: 'Zoek een project',
+      'Misschien is de code verlopen of verkeerd getypt. Vraag om een nieuwe, of zoek het project zelf op.',
+    findProject: 'Project zoeken',
     changeCode: 'Andere code gebruiken',
   },
 };

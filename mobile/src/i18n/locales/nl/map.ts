@@ -1,15 +1,15 @@
 export const map = {
   label: 'Kaart van de buurt',
-  locate: 'Toon mijn positie',
+  locate: 'Mijn positie tonen',
   loadError: 'De pins konden niet worden bijgewerkt.',
   zones: {
     title: 'Projectgebieden',
     hide: 'Projectgebieden verbergen',
     show: 'Projectgebieden tonen',
-    goTo: 'Toon op de kaart',
+    goTo: 'Op de kaart tonen',
   },
   popular: {
-    title: 'Populair hier',
+    title: 'Hier populair',
     empty:
       'In dit deel van de kaart staat nog niets. Tik op + of houd de kaart ingedrukt om iets toe te voegen.',
     loadError: 'Deze lijst kon niet worden geladen.',

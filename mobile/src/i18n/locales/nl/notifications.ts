@@ -7,9 +7,9 @@ export const notifications = {
     read: 'Eerder',
   },
   empty: {
-    title: 'Nog even rustig',
+    title: 'Het is nog rustig',
     message: 'Reacties, likes, antwoorden en nieuws uit je projecten verschijnen hier.',
-    action: 'Bekijk wat er speelt',
+    action: 'Kijk wat er speelt',
   },
   kinds: {
     comment: '{{name}} heeft gereageerd',
@@ -31,8 +31,9 @@ export const notifications = {
   likeWithOthers_other: '{{name}} en {{count}} anderen vinden dit leuk',
   permission: {
     title: 'Herinneringen staan uit',
-    message: 'Sta meldingen toe voor een seintje vóór evenementen en sluitingsdata.',
-    action: 'Meldingen toestaan',
+    message:
+      'Sta notificaties toe, dan krijg je een seintje voordat een evenement begint of iets sluit.',
+    action: 'Notificaties toestaan',
   },
   channels: {
     reminders: 'Herinneringen',

@@ -1,6 +1,6 @@
 export const onboarding = {
   welcome: {
-    title: 'Maak samen je buurt',
+    title: 'Geef samen je buurt vorm',
     message: 'Deel ideeën, zet de plekken die ertoe doen op de kaart en zie wat ervan komt.',
     email: 'E-mailadres',
     emailPlaceholder: 'jij@example.org',
@@ -9,7 +9,8 @@ export const onboarding = {
   },
   code: {
     title: 'Kijk in je mail',
-    message: 'We hebben een code van zes cijfers gestuurd naar {{email}}. Hij werkt 10 minuten.',
+    message:
+      'We hebben een code van zes cijfers gestuurd naar {{email}}. Die is 10 minuten geldig.',
     label: 'Code van zes cijfers',
     incomplete: 'Vul de zes cijfers uit de mail in',
     signIn: 'Inloggen',
@@ -26,9 +27,9 @@ export const onboarding = {
     choosePhoto: 'Foto kiezen',
     removePhoto: 'Foto verwijderen',
     crashReports: 'Crashrapporten sturen',
-    crashReportsHint: 'Ze helpen ons fouten op te lossen en bevatten geen persoonsgegevens.',
+    crashReportsHint: 'Ze helpen ons fouten op te lossen, zonder je naam of locatie.',
     acceptTerms: 'Ik accepteer de huisregels en heb de privacyverklaring gelezen',
-    termsRequired: 'Accepteer de regels om door te gaan',
+    termsRequired: 'Accepteer de huisregels om door te gaan',
     useOtherAddress: 'Ander e-mailadres gebruiken',
   },
   location: {
@@ -42,8 +43,8 @@ export const onboarding = {
       message: 'Nabura volgt je nooit op de achtergrond.',
     },
     home: {
-      title: 'Je thuis blijft van jou',
-      message: 'Privacyzones houden het buiten de wandelingen en ritten die je deelt.',
+      title: 'Waar je woont, blijft privé',
+      message: 'Privacyzones houden je huis buiten de routes die je deelt.',
     },
     allow: 'Locatie toestaan',
   },

@@ -1,14 +1,14 @@
 export const people = {
   discoverability: {
     label: 'Buren mogen mij vinden',
-    description: 'Mensen bij jouw projecten zien je naam en foto, nooit waar je bent.',
+    description: 'Mensen in de buurt van je projecten zien je naam en foto, nooit waar je bent.',
   },
   nearby: {
     title: 'Mensen in de buurt',
     emptyTitle: 'Nog niemand te zien',
-    emptyMessage: 'Deelnemers van projecten in de buurt staan hier als ze gevonden willen worden.',
+    emptyMessage: 'Leden van projecten in de buurt staan hier als ze gevonden willen worden.',
     locationTitle: 'Ontmoet je buren',
-    locationMessage: 'Met je globale locatie vinden we deelnemers van projecten in de buurt.',
+    locationMessage: 'Met je globale locatie vinden we leden van projecten in de buurt.',
     allowLocation: 'Locatie toestaan',
   },
   profile: {

@@ -24,7 +24,7 @@ export const projects = {
   },
   professional: 'Professioneel',
   roles: {
-    member: 'Deelnemer',
+    member: 'Lid',
     surveyor: 'Veldwerker',
     organiser: 'Organisator',
   },
@@ -103,7 +103,7 @@ export const projects = {
     professional: 'Professioneel project',
     professionalHint: 'Met veldwerkers en veldonderzoek.',
     zoneRequired: 'Teken of importeer het projectgebied',
-    draftNote: 'Je project begint als concept. Niemand anders ziet het tot je het publiceert.',
+    draftNote: 'Je project begint als concept. Anderen zien het pas als je het publiceert.',
     saved: 'Wijzigingen opgeslagen',
   },
   zone: {
@@ -142,7 +142,7 @@ export const projects = {
   roleDescriptions: {
     member: 'Plaatst bijdragen, vult vragenlijsten in en nodigt anderen uit.',
     surveyor: 'Doet ook veldonderzoek.',
-    organiser: 'Beheert het hele project, ook de deelnemers.',
+    organiser: 'Beheert het hele project, ook de leden.',
   },
   import: {
     action: 'Importeren',
@@ -161,11 +161,11 @@ export const projects = {
       fileTooLarge:
         '{{file}} is groter dan {{limit}}\u00A0MB. Exporteer alleen het gebied dat je nodig hebt.',
       invalidValue:
-        'In {{file}} ontbreekt een waarde of klopt er een niet bij {{path}}. Exporteer de grens opnieuw als GeoJSON.',
+        'In {{file}} is de waarde bij {{path}} leeg of onjuist. Exporteer de grens opnieuw als GeoJSON.',
     },
   },
   members: {
-    title: 'Deelnemers',
+    title: 'Leden',
     groups: {
       all: 'Alle',
       surveyor: 'Veldwerkers',
@@ -174,7 +174,7 @@ export const projects = {
     },
     joinedOn: 'Sinds {{date}}',
     emptyTitle: 'Niemand gevonden',
-    emptyRoleMessage: 'Tik onder Alle op een deelnemer om deze rol te geven.',
+    emptyRoleMessage: 'Tik onder ‘Alle’ op een lid om deze rol toe te kennen.',
     viewProfile: 'Profiel bekijken',
     changeRole: 'Rol wijzigen',
     roleChanged: '{{name}} heeft nu de rol {{role}}',
@@ -189,7 +189,7 @@ export const projects = {
     ban: 'Uitsluiten van project',
     banTitle: '{{name}} uitsluiten?',
     banMessage:
-      'Deze persoon kan hier niet meer meedoen, plaatsen, reageren of liken tot je dit opheft. Wat al is geplaatst, blijft staan.',
+      'Deze persoon kan hier niet meer meedoen, iets plaatsen, reageren of liken tot je de uitsluiting opheft. Wat al is geplaatst, blijft staan.',
     banned: '{{name}} is uitgesloten',
   },
   bans: {

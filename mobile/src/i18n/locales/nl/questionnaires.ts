@@ -31,7 +31,7 @@ export const questionnaires = {
     },
     text: {
       label: 'Korte tekst',
-      instruction: 'Een paar woorden is genoeg',
+      instruction: 'Een paar woorden zijn genoeg',
     },
     photo: {
       label: 'Foto',
@@ -49,7 +49,7 @@ export const questionnaires = {
     privacyMessage:
       'Organisatoren zien je antwoorden onder een code, zonder je naam of e-mailadres.',
     draftTitle: 'Stop wanneer je wilt',
-    draftMessage: 'Elk antwoord blijft op je telefoon bewaard tot je verstuurt.',
+    draftMessage: 'Je antwoorden blijven op je telefoon tot je ze verstuurt.',
   },
   scheduled: {
     title: 'Nog niet open',
@@ -60,7 +60,7 @@ export const questionnaires = {
     message: 'Invullen kan niet meer. Dank aan iedereen die meedeed.',
   },
   answered: {
-    title: 'Je hebt deze lijst ingevuld',
+    title: 'Je hebt geantwoord',
     message: 'Bedankt voor het meedoen.',
     sectionTitle: 'Jouw antwoorden',
   },
@@ -89,7 +89,7 @@ export const questionnaires = {
   problems: {
     answerMissing: 'Deze vraag is verplicht',
     positionMissing: 'Plaats de pin of gebruik je positie',
-    textInvalid: 'Gebruik hooguit {{limit}} tekens',
+    textInvalid: 'Gebruik hoogstens {{limit}} tekens',
   },
   review: {
     title: 'Controleer je antwoorden',
@@ -111,7 +111,7 @@ export const questionnaires = {
     action: 'Concept weggooien',
     title: 'Deze antwoorden weggooien?',
     message: 'Ze worden met hun foto’s van je telefoon verwijderd.',
-    remainingDraft: 'Er staat nog een niet verzonden concept op je telefoon',
+    remainingDraft: 'Er staat nog een niet-verzonden concept op je telefoon',
     unavailable: 'De vragenlijst is niet meer beschikbaar.',
   },
   deletion: {
@@ -144,7 +144,7 @@ export const questionnaires = {
   },
   survey: {
     newResponse: 'Nieuwe inzending',
-    saved: 'Inzending bewaard',
+    saved: 'Inzending opgeslagen',
     sent_one: 'verzonden',
     sent_other: 'verzonden',
     unsent: 'te verzenden',
@@ -161,7 +161,7 @@ export const questionnaires = {
     copy: 'Kopie maken',
     title: 'Titel',
     titlePlaceholder: 'Waar gaat het over?',
-    empty: 'Hou het kort: vijf of zes vragen kosten zo’n twee minuten.',
+    empty: 'Houd het kort: vijf of zes vragen kosten zo’n twee minuten.',
     addQuestion: 'Vraag toevoegen',
     questionNumber: 'Vraag {{number}}',
     prompt: 'Je vraag',
@@ -177,7 +177,7 @@ export const questionnaires = {
     duplicateQuestion: 'Vraag dupliceren',
     removeQuestion: 'Vraag verwijderen',
     removalTitle: 'Deze vraag verwijderen?',
-    removalMessage: 'Wat je ervoor hebt geschreven gaat verloren.',
+    removalMessage: 'Wat je bij deze vraag hebt ingevuld, gaat verloren.',
     settings: 'Instellingen',
     opensAt: 'Opent',
     closesAt: 'Sluit',

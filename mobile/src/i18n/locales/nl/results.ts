@@ -2,7 +2,7 @@ export const results = {
   export: {
     action: 'Exporteren',
     titles: {
-      responses: 'Antwoorden exporteren',
+      responses: 'Inzendingen exporteren',
       contributions: 'Bijdragen exporteren',
     },
     formats: {
@@ -11,7 +11,7 @@ export const results = {
         description: 'Voor Excel, Numbers of LibreOffice',
       },
       csv: {
-        label: 'Platte tabel (CSV)',
+        label: 'Eenvoudige tabel (CSV)',
         description: 'Voor statistiekprogramma’s en databases',
       },
       geojson: {

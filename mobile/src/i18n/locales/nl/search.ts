@@ -1,6 +1,6 @@
 export const search = {
   title: 'Zoeken',
-  placeholder: 'Ideeën, plekken, straten, projecten',
+  placeholder: 'Ideeën, plekken, straten…',
   start: {
     title: 'Waar ben je naar op zoek?',
     message: 'Typ een woord, een straat of de naam van een project.',

@@ -9,7 +9,7 @@ export const settings = {
   },
   theme: {
     label: 'Weergave',
-    description: 'Systeem volgt je telefoon',
+    description: '‘Systeem’ volgt je telefoon',
     system: 'Systeem',
     light: 'Licht',
     dark: 'Donker',
@@ -30,7 +30,7 @@ export const settings = {
     },
     reviews: {
       label: 'Officiële antwoorden',
-      description: 'Op wat je plaatste of likete',
+      description: 'Op wat je hebt geplaatst of geliket',
     },
     projectActivity: {
       label: 'Projectnieuws',
@@ -58,7 +58,7 @@ export const settings = {
     title: 'Contact met support',
     description: 'Stel een vraag of meld een probleem',
     heading: 'Waarmee kunnen we helpen?',
-    replyAddress: 'We antwoorden per e-mail op {{email}}.',
+    replyAddress: 'We mailen ons antwoord naar {{email}}.',
     body: 'Je bericht',
     placeholder: 'Wat is er gebeurd, of wat wil je weten?',
     sent: 'Bedankt, je bericht is verzonden',
@@ -78,10 +78,10 @@ export const settings = {
       profile: 'Je naam, foto en e-mailadres',
       responses: 'Je routes en antwoorden op vragenlijsten',
       participation: 'Je lidmaatschappen, likes, aanmeldingen en berichten aan support',
-      device: 'Je privacyzones, concepten en niet verzonden items op deze telefoon',
+      device: 'Je privacyzones, concepten en niet-verzonden items op deze telefoon',
     },
     retainedContent:
-      'Je bijdragen en reacties, onder “voormalig lid”, zodat gesprekken te volgen blijven.',
+      'Je bijdragen en reacties, onder ‘voormalig lid’, zodat gesprekken te volgen blijven.',
     erasedContent: 'Geen van je bijdragen en reacties. Ze verdwijnen meteen, met hun foto’s.',
     includeContent: 'Verwijder ook mijn bijdragen en reacties',
     organiserMessage:
@@ -98,10 +98,10 @@ export const settings = {
   },
   about: {
     title: 'Over Nabura',
-    description: 'Privacyverklaring, regels en licenties',
+    description: 'Privacy, huisregels en licenties',
     version: 'Versie {{version}}',
     message:
-      'De naam komt van “nabuur”, een oud woord voor buur. Met Nabura geven bewoners samen vorm aan hun buurt.',
+      'De naam komt van ‘nabuur’, een oud woord voor buur. Met Nabura geven bewoners samen vorm aan hun buurt.',
     mapCredit: 'Kaarten © Mapbox, © OpenStreetMap-bijdragers',
   },
   licenses: {
@@ -113,7 +113,7 @@ export const settings = {
     label: 'Uitloggen',
     title: 'Uitloggen?',
     message:
-      'Je privacyzones en concepten blijven op deze telefoon tot je terugkomt. Wie hier verder inlogt, ziet ze niet.',
+      'Je privacyzones en concepten blijven op deze telefoon tot je terugkomt. Anderen die hier inloggen, zien ze niet.',
     unsent_one: '{{count}} item is niet verzonden. Het wacht hier tot je weer inlogt.',
     unsent_other: '{{count}} items zijn niet verzonden. Ze wachten hier tot je weer inlogt.',
   },

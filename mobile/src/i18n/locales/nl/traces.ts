@@ -3,20 +3,20 @@ export const traces = {
     export: 'Loop- en fietspatronen exporteren',
     title: 'Buurtpatronen',
     subtitle: 'Waar mensen lopen en fietsen',
-    view: 'Kleur de kaart op',
+    view: 'Kaart kleuren naar',
     views: {
       heat: 'Drukte',
       feeling: 'Gevoel',
     },
     personCount_one: '{{count}}\u00A0persoon',
-    personCount_other: '{{count}}\u00A0mensen',
+    personCount_other: '{{count}}\u00A0personen',
     ownTrips: 'Je recente tochten',
     purposes: 'Waarom mensen hier op pad zijn',
     noPurposes: 'Een reden verschijnt zodra 3 mensen die voor dezelfde plek opgeven.',
     tooFewAnswers: 'Te weinig antwoorden',
     emptyTitle: 'Hier nog te weinig mensen',
     emptyMessage:
-      'Een straat licht op zodra 3 verschillende mensen er een route opnamen. Zo valt niemands eigen route op. Neem een tocht op en nodig je buren uit.',
+      'Een straat licht op zodra 3 verschillende mensen er een route hebben opgenomen. Zo valt niemands eigen route op. Neem een tocht op en nodig je buren uit.',
     zoomTitle: 'Zoom in om patronen te zien',
     zoomMessage: 'Patronen worden per straat getekend.',
     exportHint: 'Het projectgebied, als GeoJSON',
@@ -29,7 +29,7 @@ export const traces = {
     permissionMessage:
       'Om een route op te nemen is je locatie nodig. Nabura gebruikt die nooit op de achtergrond.',
     allow: 'Locatie toestaan',
-    offerTitle: 'Houd je huis van de kaart',
+    offerTitle: 'Houd je huis privé',
     offerMessage:
       'Een privacyzone knipt het gebied rond een plek uit je routes voordat ze je telefoon verlaten.',
     offerSkip: 'Opnemen zonder zone',
@@ -97,15 +97,15 @@ export const traces = {
     banner: 'De opname stopt als je de app verlaat',
     walk: 'Je wandeling wordt opgenomen',
     cycle: 'Je fietsrit wordt opgenomen',
-    stop: 'Stop',
+    stop: 'Stoppen',
     follow: 'Mijn positie volgen',
     stopTitle: 'Opname stoppen?',
-    stopMessage: 'Daarna kun je je tocht bekijken en kiezen of je die bewaart.',
+    stopMessage: 'Daarna kun je je tocht bekijken en kiezen of je die opslaat.',
     continue: 'Blijven opnemen',
   },
   signal: {
     searching: {
-      title: 'Je positie zoeken…',
+      title: 'Positie bepalen…',
       message: 'De opname begint zodra we je vinden. Buiten gaat dat het snelst.',
     },
     weak: {
@@ -129,9 +129,9 @@ export const traces = {
     feelingRequired: 'Kies hoe de tocht voelde',
     note: 'Notitie voor jezelf',
     noteHint: 'Wordt in je account bewaard. Buren en organisatoren zien dit nooit.',
-    save: 'Tocht bewaren',
-    skip: 'Bewaren zonder antwoorden',
-    saved: 'Tocht bewaard',
+    save: 'Tocht opslaan',
+    skip: 'Opslaan zonder antwoorden',
+    saved: 'Tocht opgeslagen',
     discardTitle: 'Deze tocht weggooien?',
     discardMessage: 'De opname wordt van je telefoon gewist en er wordt niets verstuurd.',
   },
@@ -141,9 +141,9 @@ export const traces = {
     storageFailed: 'De opname stopte omdat je telefoon niets meer kon opslaan',
   },
   tooShort: {
-    title: 'Te kort om te bewaren',
+    title: 'Te kort om op te slaan',
     message:
-      'Een route is minstens 100\u00A0m lang en duurt minstens 1\u00A0minuut. Deze was {{distance}} in {{duration}} en is dus niet bewaard.',
+      'Een route moet minstens 100\u00A0m lang zijn en 1\u00A0minuut duren. Deze was {{distance}} in {{duration}} en is dus niet opgeslagen.',
     noFixTitle: 'Er is niets opgenomen',
     noFixMessage: 'De opname eindigde voordat we je exacte positie hadden.',
   },
@@ -156,7 +156,7 @@ export const traces = {
     nothingHidden: 'Deze tocht komt niet door een privacyzone',
     deviceOnly: 'Alleen op deze telefoon',
     deviceOnlyMessage:
-      'Je privacyzones bedekken deze hele tocht, dus er wordt niets van gedeeld. Afstand, tijd en antwoorden blijven in je overzicht.',
+      'Deze tocht ligt helemaal binnen je privacyzones, dus er wordt niets van gedeeld. Afstand, tijd en antwoorden blijven in je overzicht.',
   },
   detail: {
     title: 'Tocht',
