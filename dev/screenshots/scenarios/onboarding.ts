@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
       await tapControl(t('actions.continue'));
       await capture('Location permission');
 
-      await tapControl(t('onboarding:location.allow'));
+      await tapControl(t('common:actions.allowLocation'));
       await capture('First Feed');
     },
   },

@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
       await tapControl(t('questionnaires:builder.surveyMode'));
       await capture('Settings');
       await tapControl(t('questionnaires:form.preview'));
-      await tapControl(t('questionnaires:form.next'));
+      await tapControl(t('common:actions.next'));
       await capture('Preview');
     },
   },

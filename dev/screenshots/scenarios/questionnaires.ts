@@ -17,7 +17,7 @@ export const scenarios: Scenario[] = [
       tapControl,
       waitForText,
     }) => {
-      const openNextPage = () => tapControl(t('questionnaires:form.next'));
+      const openNextPage = () => tapControl(t('common:actions.next'));
 
       await openLink(`nabura://questionnaire/${square.id}`);
       await capture('Introduction');
@@ -69,10 +69,10 @@ export const scenarios: Scenario[] = [
       await setDeviceState({ isOnline: false });
       for (const answer of ['Every day', 'More shade', '3']) {
         await tapControl(answer);
-        await tapControl(t('questionnaires:form.next'));
+        await tapControl(t('common:actions.next'));
       }
-      await tapControl(t('questionnaires:form.next'));
-      await tapControl(t('questionnaires:form.next'));
+      await tapControl(t('common:actions.next'));
+      await tapControl(t('common:actions.next'));
       await tapControl(t('questionnaires:form.review'));
       await tapControl(t('questionnaires:form.submit'));
       await capture('Thank you, offline');

@@ -14,10 +14,10 @@ export const scenarios: Scenario[] = [
       const { t, advanceClock, capture, fillField, setDeviceState, tapControl } = phone;
 
       async function answerQuestions(address: string) {
-        await tapControl(t('questionnaires:form.next'));
+        await tapControl(t('common:actions.next'));
         await fillField(t('questionnaires:form.textLabel'), address);
         for (const answer of ['Homes', '4', 'Gable']) {
-          await tapControl(t('questionnaires:form.next'));
+          await tapControl(t('common:actions.next'));
           await tapControl(answer);
         }
         await tapControl(t('questionnaires:form.review'));
@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
       await openLink(`nabura://questionnaire/${quay.id}`);
       await capture('No responses yet');
       await tapControl(t('questionnaires:survey.newResponse'));
-      await tapControl(t('questionnaires:form.next'));
+      await tapControl(t('common:actions.next'));
       await tapControl('Cracks');
       await tapControl(t('questionnaires:form.review'));
       await tapControl(t('questionnaires:form.submit'));

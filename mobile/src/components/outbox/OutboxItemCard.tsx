@@ -30,7 +30,7 @@ const CATEGORY_APPEARANCES: Record<OutboxCategory, PinAppearance> = {
 };
 
 export function OutboxItemCard({ item }: { item: OutboxItem }) {
-  const { t } = useTranslation('outbox');
+  const { t } = useTranslation(['outbox', 'common']);
   const { formatAge } = useFormatters();
   const listItemActions = useOutboxItemActions();
   const { category } = getOutboxKind(item);
@@ -53,7 +53,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
           <AppText variant="secondary" color="textMuted">
             {joinFacts(
               item.title && categoryLabel,
-              photoCount > 0 && t('photoCount', { count: photoCount }),
+              photoCount > 0 && t('common:photos.count', { count: photoCount }),
               formatAge(item.createdAt),
             )}
           </AppText>

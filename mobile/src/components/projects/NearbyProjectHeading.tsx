@@ -7,7 +7,7 @@ import { Section } from '../common/Section';
 
 /** Without a position, the list below it holds the newest projects at any distance. */
 export function NearbyProjectHeading() {
-  const { t } = useTranslation(['projects', 'people']);
+  const { t } = useTranslation(['projects', 'common']);
   const { permission, position } = useLocationState();
   const [requestPermission] = useAsyncAction(useEnsureLocationPermission());
 
@@ -18,7 +18,7 @@ export function NearbyProjectHeading() {
           icon="navigate-outline"
           title={t('list.locationTitle')}
           message={t('list.locationMessage')}
-          action={{ label: t('people:nearby.allowLocation'), onPress: requestPermission }}
+          action={{ label: t('common:actions.allowLocation'), onPress: requestPermission }}
         />
       )}
     </Section>

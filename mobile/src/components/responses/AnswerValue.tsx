@@ -39,7 +39,7 @@ export function AnswerValue({
       return t('common:countOfTotal', { value, total: SCALE_VALUES.length });
     }
     if (Array.isArray(value)) {
-      return isPhoto ? t('facts.photoCount', { count: value.length }) : value.join('\n');
+      return isPhoto ? t('common:photos.count', { count: value.length }) : value.join('\n');
     }
     return t('review.marked');
   }

@@ -22,7 +22,7 @@ export function FormButtons({
   isSurvey,
   isSubmitting,
 }: FormButtonsProps) {
-  const { t } = useTranslation('questionnaires');
+  const { t } = useTranslation(['questionnaires', 'common']);
   const canStartNext = isSurvey && !nextAction;
   const submitAction = {
     label: t('form.submit'),
@@ -42,7 +42,7 @@ export function FormButtons({
         {onBack && (
           <PillButton
             variant="secondary"
-            label={t('form.back')}
+            label={t('common:actions.back')}
             isDisabled={isSubmitting}
             onPress={onBack}
             style={styles.back}

@@ -37,7 +37,7 @@ export function ResponseForm({
   isSubmitting = false,
   onSubmit,
 }: ResponseFormProps) {
-  const { t } = useTranslation('questionnaires');
+  const { t } = useTranslation(['questionnaires', 'common']);
   const { projectId, isSurvey, questions } = questionnaire;
   const zone = useJoinedProject(projectId)?.zone;
   const isLocating = useFreshPosition(isSurvey, rawDraft, updateDraft);
@@ -78,7 +78,7 @@ export function ResponseForm({
   const error = isOpenedFromReview ? getPageError(page) : undefined;
   const nextIndex = isOpenedFromReview ? reviewIndex : pageIndex + 1;
   const nextAction = {
-    label: t(nextIndex === reviewIndex ? 'form.review' : 'form.next'),
+    label: t(nextIndex === reviewIndex ? 'form.review' : 'common:actions.next'),
     onPress: () => openPage(nextIndex),
   };
 

@@ -17,7 +17,7 @@ import { ResultsLink } from '../questionnaires/ResultsLink';
 import { ScheduleBanner } from '../questionnaires/ScheduleBanner';
 
 export function SurveyListHeader({ questionnaire }: { questionnaire: Questionnaire }) {
-  const { t } = useTranslation('questionnaires');
+  const { t } = useTranslation(['questionnaires', 'common']);
   const { id, questions, ownResponseCount } = questionnaire;
   const { outbox } = useAccount();
   const { formatNumber } = useFormatters();
@@ -51,7 +51,7 @@ export function SurveyListHeader({ questionnaire }: { questionnaire: Questionnai
           tone="danger"
           icon="alert-circle-outline"
           title={t('survey.failed', { count: failedItems.length })}
-          action={{ label: t('survey.retryAll'), onPress: retryFailedItems }}
+          action={{ label: t('common:actions.retryAll'), onPress: retryFailedItems }}
         />
       )}
       {drafts.map(draft => (

@@ -11,7 +11,7 @@ import { MODE_ICONS } from './appearances';
 import { LocationPermissionBanner } from './LocationPermissionBanner';
 
 export function StartButtons() {
-  const { t } = useTranslation('traces');
+  const { t } = useTranslation(['traces', 'common']);
   const startRecording = useStartRecording();
   const [requestPermission] = useAsyncAction(useEnsureLocationPermission());
   const { permission } = useLocationState();
@@ -33,7 +33,7 @@ export function StartButtons() {
       </View>
       {isRefused && (
         <LocationPermissionBanner
-          action={{ label: t('start.allow'), onPress: requestPermission }}
+          action={{ label: t('common:actions.allowLocation'), onPress: requestPermission }}
         />
       )}
     </View>

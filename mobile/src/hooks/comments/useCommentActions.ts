@@ -13,7 +13,7 @@ import { useOutboxItemActions } from '../useOutboxItemActions';
 
 export function useCommentActions(comment: Comment, access: ProjectAccess): MenuAction[] {
   const { id, authorId } = comment;
-  const { t } = useTranslation('contributions');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useAccount();
   const [deleteComment] = useDeleteCommentMutation();
@@ -38,7 +38,7 @@ export function useCommentActions(comment: Comment, access: ProjectAccess): Menu
 
   const profileAction: MenuAction = {
     icon: 'person-outline',
-    label: t('comments.viewProfile'),
+    label: t('actions.viewProfile'),
     onPress: () => navigation.navigate('PersonProfile', { userId: authorId }),
   };
   return [profileAction, ...contentActions];

@@ -12,7 +12,7 @@ import { useMemberActions } from './useMemberActions';
 
 /** Returns a function that opens the organiser's menu for `member`. */
 export function useMemberMenu(project: Project, member: Member): () => void {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { showMenu, showOptions } = useSheets();
@@ -39,7 +39,7 @@ export function useMemberMenu(project: Project, member: Member): () => void {
       actions: [
         {
           icon: 'person-outline',
-          label: t('members.viewProfile'),
+          label: t('common:actions.viewProfile'),
           onPress: () => navigation.navigate('PersonProfile', { userId: member.id }),
         },
         canEditProject(project) && {

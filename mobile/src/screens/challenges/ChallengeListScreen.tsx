@@ -17,13 +17,13 @@ import { challengeKind } from '../../store/outbox/activityKinds';
 /** The challenges of a project, or without `projectId` those that the user has joined. */
 export function ChallengeListScreen({ navigation, route }: ScreenProps<'ChallengeList'>) {
   const projectId = route.params?.projectId;
-  const { t } = useTranslation(['challenges', 'events']);
+  const { t } = useTranslation(['challenges', 'common']);
   const query = useListChallengesInfiniteQuery({ projectId });
   const unsentCards = useUnsentCards(challengeKind, projectId);
   const createAction = useCreateActivityAction('ChallengeForm', projectId, t('form.createTitle'));
 
   const findProjectAction = {
-    label: t('events:empty.findProject'),
+    label: t('common:actions.findProject'),
     onPress: () => navigation.popTo('Tabs', { screen: 'Projects' }),
   };
 

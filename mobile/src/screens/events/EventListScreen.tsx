@@ -25,7 +25,7 @@ function selectSource(filter: EventFilter, projectId: string | undefined): Event
 
 export function EventListScreen({ navigation, route }: ScreenProps<'EventList'>) {
   const { projectId, filter = 'upcoming' } = route.params ?? {};
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'common']);
   const createAction = useCreateActivityAction('EventForm', projectId, t('form.createTitle'));
   const filters = EVENT_FILTERS.filter(value => value !== 'own' || !projectId);
 
@@ -41,7 +41,7 @@ export function EventListScreen({ navigation, route }: ScreenProps<'EventList'>)
       return createAction;
     }
     return {
-      label: t('empty.findProject'),
+      label: t('common:actions.findProject'),
       onPress: () => navigation.popTo('Tabs', { screen: 'Projects' }),
     };
   }

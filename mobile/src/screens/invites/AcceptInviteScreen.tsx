@@ -20,7 +20,7 @@ const REFUSAL_CODES = ['invite_invalid', 'project_closed', 'user_banned'] as con
 
 /** Accepts the invite and then gives way to Project detail. */
 export function AcceptInviteScreen({ navigation, route }: ScreenProps<'AcceptInvite'>) {
-  const { t } = useTranslation(['invites', 'errors']);
+  const { t } = useTranslation(['invites', 'common', 'errors']);
   const confirmMembership = useConfirmMembership();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -59,7 +59,7 @@ export function AcceptInviteScreen({ navigation, route }: ScreenProps<'AcceptInv
         title={t('errors:invite_invalid')}
         message={t(refusalCode === 'invite_invalid' ? 'invalid.message' : `errors:${refusalCode}`)}
         action={{
-          label: t('invalid.findProject'),
+          label: t('common:actions.findProject'),
           onPress: () => navigation.popTo('Tabs', { screen: 'Projects' }),
         }}
       >

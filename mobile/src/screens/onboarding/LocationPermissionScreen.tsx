@@ -55,7 +55,7 @@ export function LocationPermissionScreen() {
       <Footer>
         <View style={styles.actions}>
           <PillButton
-            label={t('location.allow')}
+            label={t('common:actions.allowLocation')}
             isLoading={isRequesting}
             onPress={requestPermission}
           />

@@ -18,7 +18,7 @@ function renderOutboxItem({ item }: { item: OutboxItem }) {
 }
 
 export function OutboxScreen() {
-  const { t } = useTranslation('outbox');
+  const { t } = useTranslation(['outbox', 'common']);
   const { outbox } = useAccount();
   const items = useUnsentItems();
   const attemptedItems = items.filter(item => item.attempts > 0);
@@ -46,7 +46,11 @@ export function OutboxScreen() {
       />
       {attemptedItems.length > 0 && (
         <Footer>
-          <PillButton icon="sync-outline" label={t('retryAll')} onPress={retryAllItems} />
+          <PillButton
+            icon="sync-outline"
+            label={t('common:actions.retryAll')}
+            onPress={retryAllItems}
+          />
         </Footer>
       )}
     </Screen>

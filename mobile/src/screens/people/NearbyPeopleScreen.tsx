@@ -12,7 +12,7 @@ import { useEnsureLocationPermission, useLocationState } from '../../hooks/useLo
 import { useListNearbyPeopleInfiniteQuery } from '../../store/peopleApi';
 
 function NoPeopleView() {
-  const { t } = useTranslation('people');
+  const { t } = useTranslation(['people', 'common']);
   const { permission } = useLocationState();
   const [requestPermission] = useAsyncAction(useEnsureLocationPermission());
 
@@ -31,7 +31,7 @@ function NoPeopleView() {
       icon="navigate-outline"
       title={t('nearby.locationTitle')}
       message={t('nearby.locationMessage')}
-      action={{ label: t('nearby.allowLocation'), onPress: requestPermission }}
+      action={{ label: t('common:actions.allowLocation'), onPress: requestPermission }}
     />
   );
 }

@@ -76,7 +76,6 @@ export const contributions = {
     empty: 'Noch keine Kommentare.',
     loadError: 'Die Kommentare konnten nicht geladen werden.',
     options: 'Optionen für den Kommentar von {{name}}',
-    viewProfile: 'Profil ansehen',
     editTitle: 'Kommentar bearbeiten',
     label: 'Dein Kommentar',
   },

@@ -22,7 +22,6 @@ export const events = {
       title: 'Noch kein Rückblick',
       message: 'Veranstaltungen landen hier, sobald sie vorbei sind.',
     },
-    findProject: 'Projekt finden',
     showUpcoming: 'Sehen, was ansteht',
   },
   goingCount_one: '{{count}}\u00A0dabei',

@@ -47,7 +47,6 @@ export const invites = {
   invalid: {
     message:
       'Vielleicht ist sie abgelaufen, oder du hast dich vertippt. Frag nach einer neuen oder suche das Projekt selbst.',
-    findProject: 'Projekt finden',
     changeCode: 'Anderen Code nutzen',
   },
 };

@@ -45,6 +45,5 @@ export const onboarding = {
       title: 'Dein Zuhause bleibt privat',
       message: 'Privatzonen halten es aus den Routen heraus, die du teilst.',
     },
-    allow: 'Standort erlauben',
   },
 };

@@ -1,9 +1,6 @@
 export const outbox = {
   title: 'Nicht gesendet',
   introduction: 'Das bleibt sicher auf deinem Handy, bis es gesendet ist.',
-  retryAll: 'Alle erneut senden',
-  photoCount_one: '{{count}} Foto',
-  photoCount_other: '{{count}} Fotos',
   empty: {
     title: 'Alles ist gesendet',
     message: 'Was du ohne Verbindung schreibst, wartet hier und wird von selbst gesendet.',

@@ -12,7 +12,6 @@ export const people = {
     locationTitle: 'Lerne deine Nachbarn kennen',
     locationMessage:
       'Mit deinem ungefähren Standort finden wir Mitglieder von Projekten in der Nähe.',
-    allowLocation: 'Standort erlauben',
   },
   profile: {
     contributions: 'Beiträge',

@@ -177,7 +177,6 @@ export const projects = {
     joinedOn: 'Seit {{date}}',
     emptyTitle: 'Niemanden gefunden',
     emptyRoleMessage: 'Tippe unter „Alle“ auf ein Mitglied, um diese Rolle zu vergeben.',
-    viewProfile: 'Profil ansehen',
     changeRole: 'Rolle ändern',
     roleChanged: '{{name}} hat jetzt die Rolle {{role}}',
     stepDown: 'Leitung abgeben',

@@ -28,7 +28,6 @@ export const traces = {
     cycle: 'Losradeln',
     permissionMessage:
       'Zum Aufzeichnen einer Route braucht Nabura deinen Standort, nutzt ihn aber nie im Hintergrund.',
-    allow: 'Standort erlauben',
     offerTitle: 'Halte dein Zuhause privat',
     offerMessage:
       'Eine Privatzone schneidet die Umgebung eines Ortes aus deinen Routen, bevor sie dein Handy verlassen.',

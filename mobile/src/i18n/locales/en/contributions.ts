@@ -75,7 +75,6 @@ export const contributions = {
     empty: 'No comments yet.',
     loadError: 'The comments couldn’t be loaded.',
     options: 'Options for the comment by {{name}}',
-    viewProfile: 'View profile',
     editTitle: 'Edit comment',
     label: 'Your comment',
   },

@@ -21,7 +21,6 @@ export const events = {
       title: 'Nothing to look back on',
       message: 'Events move here once they’re over.',
     },
-    findProject: 'Find a project',
     showUpcoming: 'See what’s coming up',
   },
   goingCount_one: '{{count}}\u00A0going',

@@ -45,7 +45,6 @@ export const invites = {
   invalid: {
     message:
       'It may have expired or been mistyped. Ask for a new one, or find the project yourself.',
-    findProject: 'Find a project',
     changeCode: 'Use another code',
   },
 };

@@ -45,6 +45,5 @@ export const onboarding = {
       title: 'Your home stays yours',
       message: 'Privacy zones keep it out of the walks and rides you share.',
     },
-    allow: 'Allow location',
   },
 };

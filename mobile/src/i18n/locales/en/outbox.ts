@@ -1,9 +1,6 @@
 export const outbox = {
   title: 'Unsent',
   introduction: 'These are safe on your phone until they have been sent.',
-  retryAll: 'Retry all',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
   empty: {
     title: 'Everything has been sent',
     message: 'What you write without a connection waits here and goes out by itself.',

@@ -9,7 +9,6 @@ export const people = {
     emptyMessage: 'Members of nearby projects appear here when they choose to be found.',
     locationTitle: 'Meet your neighbours',
     locationMessage: 'We use your rough location to find members of nearby projects.',
-    allowLocation: 'Allow location',
   },
   profile: {
     contributions: 'Contributions',

@@ -171,7 +171,6 @@ export const projects = {
     joinedOn: 'Since {{date}}',
     emptyTitle: 'Nobody found',
     emptyRoleMessage: 'Tap a member under All to give them this role.',
-    viewProfile: 'View profile',
     changeRole: 'Change role',
     roleChanged: '{{name}} now has the role {{role}}',
     stepDown: 'Step down',

@@ -28,7 +28,6 @@ export const traces = {
     cycle: 'Start cycle',
     permissionMessage:
       'Recording a trace needs your location. Nabura never uses it in the background.',
-    allow: 'Allow location',
     offerTitle: 'Keep your home off the map',
     offerMessage:
       'A privacy zone cuts the area around a place out of your traces before they leave your phone.',

@@ -75,7 +75,6 @@ export const contributions = {
     empty: 'Pas encore de commentaire.',
     loadError: 'Les commentaires n’ont pas pu être chargés.',
     options: 'Options du commentaire de {{name}}',
-    viewProfile: 'Voir le profil',
     editTitle: 'Modifier le commentaire',
     label: 'Votre commentaire',
   },

@@ -22,7 +22,6 @@ export const events = {
       title: 'Pas encore de souvenirs',
       message: 'Les événements arrivent ici une fois terminés.',
     },
-    findProject: 'Trouver un projet',
     showUpcoming: 'Voir le programme',
   },
   goingCount_one: '{{count}}\u00A0inscrit',

@@ -48,7 +48,6 @@ export const invites = {
   invalid: {
     message:
       'Elle a peut-être expiré ou été mal saisie. Demandez-en une autre, ou cherchez le projet.',
-    findProject: 'Trouver un projet',
     changeCode: 'Utiliser un autre code',
   },
 };

@@ -45,6 +45,5 @@ export const onboarding = {
       title: 'Votre domicile reste privé',
       message: 'Les zones privées l’excluent des trajets que vous partagez.',
     },
-    allow: 'Autoriser la localisation',
   },
 };

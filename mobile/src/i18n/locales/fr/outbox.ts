@@ -1,9 +1,6 @@
 export const outbox = {
   title: 'Non envoyés',
   introduction: 'Tout reste en sécurité sur votre téléphone jusqu’à l’envoi.',
-  retryAll: 'Tout renvoyer',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
   empty: {
     title: 'Tout a été envoyé',
     message: 'Ce que vous écrivez sans connexion attend ici et part automatiquement.',

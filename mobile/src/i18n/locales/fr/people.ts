@@ -10,7 +10,6 @@ export const people = {
     locationTitle: 'Rencontrez vos voisins',
     locationMessage:
       'Votre position approximative nous sert à trouver les membres des projets proches.',
-    allowLocation: 'Autoriser la localisation',
   },
   profile: {
     contributions: 'Contributions',

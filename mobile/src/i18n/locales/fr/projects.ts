@@ -177,7 +177,6 @@ export const projects = {
     joinedOn: 'Depuis le {{date}}',
     emptyTitle: 'Aucun membre trouvé',
     emptyRoleMessage: 'Sélectionnez un membre dans «\u00A0Tous\u00A0» pour lui donner ce rôle.',
-    viewProfile: 'Voir le profil',
     changeRole: 'Modifier le rôle',
     roleChanged: '{{name}} a maintenant le rôle «\u00A0{{role}}\u00A0»',
     stepDown: 'Quitter ce rôle',

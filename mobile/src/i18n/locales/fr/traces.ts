@@ -28,7 +28,6 @@ export const traces = {
     cycle: 'Pédaler',
     permissionMessage:
       'Pour enregistrer un tracé, il faut votre position. Nabura ne l’utilise jamais en arrière-plan.',
-    allow: 'Autoriser la localisation',
     offerTitle: 'Ne dévoilez pas votre domicile',
     offerMessage:
       'Une zone privée retire de vos tracés les abords d’un lieu, avant qu’ils ne quittent votre téléphone.',

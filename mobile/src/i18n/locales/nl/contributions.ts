@@ -75,7 +75,6 @@ export const contributions = {
     empty: 'Nog geen reacties.',
     loadError: 'De reacties konden niet worden geladen.',
     options: 'Opties voor de reactie van {{name}}',
-    viewProfile: 'Profiel bekijken',
     editTitle: 'Reactie bewerken',
     label: 'Je reactie',
   },

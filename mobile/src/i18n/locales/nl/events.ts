@@ -21,7 +21,6 @@ export const events = {
       title: 'Nog niets om op terug te kijken',
       message: 'Evenementen komen hier te staan als ze voorbij zijn.',
     },
-    findProject: 'Project zoeken',
     showUpcoming: 'Bekijk wat eraan komt',
   },
   goingCount_one: '{{count}}\u00A0komt',

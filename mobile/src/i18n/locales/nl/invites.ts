@@ -45,7 +45,6 @@ export const invites = {
   invalid: {
     message:
       'Misschien is de code verlopen of verkeerd getypt. Vraag om een nieuwe, of zoek het project zelf op.',
-    findProject: 'Project zoeken',
     changeCode: 'Andere code gebruiken',
   },
 };

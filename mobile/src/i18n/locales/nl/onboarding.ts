@@ -46,6 +46,5 @@ export const onboarding = {
       title: 'Waar je woont, blijft privé',
       message: 'Privacyzones houden je huis buiten de routes die je deelt.',
     },
-    allow: 'Locatie toestaan',
   },
 };

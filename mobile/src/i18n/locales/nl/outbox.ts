@@ -1,9 +1,6 @@
 export const outbox = {
   title: 'Niet verzonden',
   introduction: 'Dit staat veilig op je telefoon tot het is verzonden.',
-  retryAll: 'Alles opnieuw proberen',
-  photoCount_one: '{{count}} foto',
-  photoCount_other: '{{count}} foto’s',
   empty: {
     title: 'Alles is verzonden',
     message: 'Wat je zonder verbinding schrijft, wacht hier en wordt vanzelf verzonden.',

@@ -9,7 +9,6 @@ export const people = {
     emptyMessage: 'Leden van projecten in de buurt staan hier als ze gevonden willen worden.',
     locationTitle: 'Ontmoet je buren',
     locationMessage: 'Met je globale locatie vinden we leden van projecten in de buurt.',
-    allowLocation: 'Locatie toestaan',
   },
   profile: {
     contributions: 'Bijdragen',

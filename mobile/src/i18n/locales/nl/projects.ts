@@ -175,7 +175,6 @@ export const projects = {
     joinedOn: 'Sinds {{date}}',
     emptyTitle: 'Niemand gevonden',
     emptyRoleMessage: 'Tik onder ‘Alle’ op een lid om deze rol toe te kennen.',
-    viewProfile: 'Profiel bekijken',
     changeRole: 'Rol wijzigen',
     roleChanged: '{{name}} heeft nu de rol {{role}}',
     stepDown: 'Terugtreden',

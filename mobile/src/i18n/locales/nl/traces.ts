@@ -28,7 +28,6 @@ export const traces = {
     cycle: 'Fietsen',
     permissionMessage:
       'Om een route op te nemen is je locatie nodig. Nabura gebruikt die nooit op de achtergrond.',
-    allow: 'Locatie toestaan',
     offerTitle: 'Houd je huis privé',
     offerMessage:
       'Een privacyzone knipt het gebied rond een plek uit je routes voordat ze je telefoon verlaten.',
