@@ -10,20 +10,22 @@ export const ENGLISH_DOCUMENTS: LegalDocuments = {
         heading: 'What we keep',
         paragraphs: [
           'Your e-mail address, your name, your profile photo if you add one, and your settings. We also keep what you do in the app: projects you join, contributions, comments, likes, answers, traces, event replies, flags, blocks and messages to support.',
-          'We use this to provide the service you signed up for. We remove hidden data, such as the location, from every photo.',
+          'We use this to provide the service you signed up for. We remove hidden data, such as the location, from every photo. To prevent misuse, we count requests for a code under a scrambled form of your e-mail address and IP address, for about a day.',
         ],
       },
       {
         heading: 'Who sees what',
         paragraphs: [
-          'Everyone who is signed in can see your name, your profile photo, your contributions and comments, and which events you are going to or might go to. Other users never see your e-mail address, and neither do organisers.',
-          'Organisers see who joined their project, and can export its contributions and questionnaire answers. Your answers carry a code instead of your name, unless you work as a surveyor.',
+          'Everyone who is signed in can see your name, your profile photo, your contributions and comments, and which events you are going to or might go to. When you like a contribution, its author sees your name. Other users never see your e-mail address, and neither do organisers.',
+          'Organisers see who joined their project, and can export its contributions and questionnaire answers. Your answers carry a code instead of your name, except in a survey, which surveyors fill in under their own name.',
+          'Support sees your name and e-mail address with each message or flag that you send. Organisers don’t see who sent a flag.',
         ],
       },
       {
         heading: 'Your location',
         paragraphs: [
-          'Nabura uses your location only while the app is open. To find what is nearby, your phone sends a position rounded to about a kilometre, which we don’t store. A pin that you add to a contribution or an answer is stored exactly.',
+          'Nabura uses your location only while the app is open. To find what is nearby, your phone sends a position rounded to about a kilometre, which we don’t store.',
+          'A pin that you save with a contribution or an answer is stored exactly, as is the position of a survey response. While you write a contribution, its pin is already sent to look up the address and similar contributions, unless it is inside a privacy zone.',
           'You appear among people nearby only if you switch on “Let neighbours find me”.',
         ],
       },
@@ -31,20 +33,21 @@ export const ENGLISH_DOCUMENTS: LegalDocuments = {
         heading: 'Your traces',
         paragraphs: [
           'Privacy zones stay on your phone, and are cut out of a trace before it is sent. No other user can open your traces, but the people who run the server can read what was sent.',
-          'Neighbourhood patterns show a spot only after at least three people have passed it. Your notes on a trip are never shared.',
+          'Neighbourhood patterns, which organisers can export, show a spot only after at least three people have passed it. The purpose and feeling of trips also appear only once three people have answered. No other user sees your notes on a trip.',
         ],
       },
       {
         heading: 'Other companies',
         paragraphs: [
-          'Mapbox supplies the map, so it sees your IP address and the area you look at. An e-mail provider delivers sign-in codes and support messages. Map usage statistics for Mapbox and crash reports for Google’s Firebase Crashlytics are sent only if you agree. You can change your mind in Settings.',
+          'Mapbox supplies the map, so it sees your IP address and the area you look at. An e-mail provider delivers your codes, and takes your messages and flags to support.',
+          'Two things are sent only if you agree: map usage, with your precise location, to Mapbox, and crash reports, with your phone’s model and a random identifier, to Google’s Firebase Crashlytics. You can change your mind in Settings.',
         ],
       },
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'We keep your data until you delete it. A contribution or comment that you delete disappears at once, and is erased after 30 days.',
-          'If you delete your account, we erase your profile, traces, answers and other personal data within 30 days. Your contributions and comments stay under “former member”, unless you choose to delete them too.',
+          'We keep your data until you delete it. A contribution or comment that you delete disappears at once, and is erased after 30 days. A backup can hold erased data for up to 30 more days.',
+          'If you delete your account, we erase your profile, traces, answers and other personal data within 30 days. Your contributions and comments stay under “former member”, unless you choose to delete them too. E-mails that support has already received are not erased automatically: ask support to delete them.',
         ],
       },
       {

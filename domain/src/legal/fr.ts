@@ -9,42 +9,45 @@ export const FRENCH_DOCUMENTS: LegalDocuments = {
       {
         heading: 'Ce que nous conservons',
         paragraphs: [
-          'Votre adresse e-mail, votre nom, votre photo de profil si vous en ajoutez une, et vos réglages. Nous conservons aussi ce que vous faites dans l’application : projets rejoints, contributions, commentaires, j’aime, réponses, tracés, participations aux événements, abus signalés, blocages et messages à l’assistance.',
-          'Ces données servent à fournir le service que vous avez demandé. Nous retirons de chaque photo les données cachées, comme le lieu de prise de vue.',
+          'Votre adresse e-mail, votre nom, votre photo de profil si vous en ajoutez une, et vos réglages. Nous conservons aussi ce que vous faites dans l’application\u00A0: projets rejoints, contributions, commentaires, j’aime, réponses, tracés, participations aux événements, abus signalés, blocages et messages à l’assistance.',
+          'Ces données servent à fournir le service que vous avez demandé. Nous retirons de chaque photo les données cachées, comme le lieu de prise de vue. Pour éviter les usages abusifs, nous comptons pendant environ un jour les demandes de code, sous une forme illisible de votre adresse e-mail et de votre adresse IP.',
         ],
       },
       {
         heading: 'Qui voit quoi',
         paragraphs: [
-          'Toute personne connectée voit votre nom, votre photo de profil, vos contributions et commentaires, et les événements auxquels vous irez ou irez peut-être. Les autres utilisateurs ne voient jamais votre adresse e-mail, les organisateurs non plus.',
-          'Les organisateurs voient qui a rejoint leur projet et peuvent en exporter les contributions et les réponses aux questionnaires. Vos réponses portent un code à la place de votre nom, sauf si vous êtes enquêteur.',
+          'Toute personne connectée voit votre nom, votre photo de profil, vos contributions et commentaires, et les événements auxquels vous irez ou irez peut-être. Quand vous aimez une contribution, son auteur voit votre nom. Les autres utilisateurs ne voient jamais votre adresse e-mail, les organisateurs non plus.',
+          'Les organisateurs voient qui a rejoint leur projet et peuvent en exporter les contributions et les réponses aux questionnaires. Vos réponses portent un code à la place de votre nom, sauf dans une enquête, que les enquêteurs remplissent sous leur propre nom.',
+          'L’assistance voit votre nom et votre adresse e-mail avec chaque message envoyé et chaque abus signalé. Les organisateurs ne voient pas qui a signalé un abus.',
         ],
       },
       {
         heading: 'Votre position',
         paragraphs: [
-          'Nabura n’utilise votre position que lorsque l’application est ouverte. Pour trouver ce qui est proche, votre téléphone envoie une position arrondie à environ un kilomètre, que nous ne conservons pas. Un repère ajouté à une contribution ou à une réponse est conservé tel quel.',
-          'Vous n’apparaissez parmi les personnes à proximité que si vous autorisez vos voisins à vous trouver.',
+          'Nabura n’utilise votre position que lorsque l’application est ouverte. Pour trouver ce qui est proche, votre téléphone envoie une position arrondie à environ un kilomètre, que nous ne conservons pas.',
+          'Un repère enregistré avec une contribution ou une réponse est conservé tel quel, de même que la position d’une réponse à une enquête. Pendant que vous rédigez une contribution, son repère est déjà envoyé pour chercher l’adresse et les contributions similaires, sauf s’il se trouve dans une zone privée.',
+          'Vous n’apparaissez parmi les voisins à proximité que si vous activez «\u00A0Mes voisins peuvent me trouver\u00A0».',
         ],
       },
       {
         heading: 'Vos tracés',
         paragraphs: [
           'Les zones privées restent sur votre téléphone et sont retirées du tracé avant son envoi. Aucun autre utilisateur ne peut ouvrir vos tracés, mais les personnes qui gèrent le serveur peuvent lire ce qui a été envoyé.',
-          'Les tendances du quartier ne montrent un endroit que si au moins trois personnes y sont passées. Vos notes sur un trajet ne sont jamais partagées.',
+          'Les flux du quartier, que les organisateurs peuvent exporter, ne montrent un endroit que si au moins trois personnes y sont passées. Le motif et le ressenti des trajets demandent eux aussi les réponses de trois personnes. Aucun autre utilisateur ne voit vos notes sur un trajet.',
         ],
       },
       {
         heading: 'Autres entreprises',
         paragraphs: [
-          'Mapbox fournit la carte et voit donc votre adresse IP et la zone que vous regardez. Un service de messagerie achemine les codes de connexion et les messages à l’assistance. Les statistiques d’utilisation pour Mapbox et les rapports de plantage pour Firebase Crashlytics de Google ne sont envoyés qu’avec votre accord. Vous pouvez changer d’avis dans les réglages.',
+          'Mapbox fournit la carte et voit donc votre adresse IP et la zone que vous regardez. Un service de messagerie vous envoie vos codes et transmet à l’assistance vos messages et les abus que vous signalez.',
+          'Deux choses ne sont envoyées qu’avec votre accord\u00A0: l’usage de la carte, avec votre position précise, à Mapbox, et les rapports de plantage, avec le modèle de votre téléphone et un identifiant aléatoire, à Firebase Crashlytics de Google. Vous pouvez changer d’avis dans les réglages.',
         ],
       },
       {
         heading: 'Durée de conservation',
         paragraphs: [
-          'Nous conservons vos données jusqu’à ce que vous les supprimiez. Une contribution ou un commentaire que vous supprimez disparaît aussitôt, puis est effacé après 30 jours.',
-          'Si vous supprimez votre compte, nous effaçons votre profil, vos tracés, vos réponses et vos autres données personnelles sous 30 jours. Vos contributions et commentaires restent sous la mention « ancien membre », sauf si vous choisissez de les supprimer aussi.',
+          'Nous conservons vos données jusqu’à ce que vous les supprimiez. Une contribution ou un commentaire que vous supprimez disparaît aussitôt, puis est effacé après 30 jours. Une sauvegarde peut contenir des données effacées pendant 30 jours de plus au maximum.',
+          'Si vous supprimez votre compte, nous effaçons votre profil, vos tracés, vos réponses et vos autres données personnelles sous 30 jours. Vos contributions et commentaires restent sous la mention «\u00A0ancien membre\u00A0», sauf si vous choisissez de les supprimer aussi. Les e-mails déjà reçus par l’assistance ne sont pas effacés automatiquement\u00A0: demandez-lui de les supprimer.',
         ],
       },
       {
@@ -87,7 +90,7 @@ export const FRENCH_DOCUMENTS: LegalDocuments = {
       {
         heading: 'En cas de problème',
         paragraphs: [
-          'Vous pouvez signaler un abus pour une contribution, un commentaire ou une personne, et bloquer qui vous voulez. Les abus signalés sont transmis aux organisateurs du projet et à l’assistance.',
+          'Vous pouvez signaler un abus depuis une contribution, un commentaire ou un profil, et bloquer qui vous voulez. Les abus signalés sont transmis aux organisateurs du projet et à l’assistance.',
           'Les organisateurs peuvent masquer un contenu et exclure une personne de leur projet. Si l’un de vos contenus est masqué, vous en voyez la raison. Contactez l’assistance en cas de désaccord.',
         ],
       },

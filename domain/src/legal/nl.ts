@@ -10,41 +10,44 @@ export const DUTCH_DOCUMENTS: LegalDocuments = {
         heading: 'Wat we bewaren',
         paragraphs: [
           'Je e-mailadres, je naam, je profielfoto als je die toevoegt, en je instellingen. We bewaren ook wat je in de app doet: projecten waaraan je meedoet, bijdragen, reacties, likes, antwoorden, routes, aanmeldingen voor evenementen, rapportages, blokkeringen en berichten aan support.',
-          'Daarmee leveren we de dienst waarvoor je je hebt aangemeld. Verborgen gegevens, zoals de locatie, halen we uit elke foto.',
+          'Daarmee leveren we de dienst waarvoor je je hebt aangemeld. Verborgen gegevens, zoals de locatie, halen we uit elke foto. Tegen misbruik tellen we ongeveer een dag lang hoe vaak er een code is aangevraagd, onder een onleesbaar gemaakte vorm van je e-mailadres en IP-adres.',
         ],
       },
       {
         heading: 'Wie wat ziet',
         paragraphs: [
-          'Iedereen die is ingelogd ziet je naam, je profielfoto, je bijdragen en reacties, en naar welke evenementen je (misschien) gaat. Andere gebruikers zien je e-mailadres nooit, ook organisatoren niet.',
-          'Organisatoren zien wie aan hun project meedoet en kunnen de bijdragen en de antwoorden op vragenlijsten exporteren. Bij je antwoorden staat een code in plaats van je naam, tenzij je veldwerker bent.',
+          'Iedereen die is ingelogd ziet je naam, je profielfoto, je bijdragen en reacties, en naar welke evenementen je (misschien) gaat. Geef je een bijdrage een like, dan ziet de schrijver je naam. Andere gebruikers zien je e-mailadres nooit, ook organisatoren niet.',
+          'Organisatoren zien wie aan hun project meedoet en kunnen de bijdragen en de antwoorden op vragenlijsten exporteren. Bij je antwoorden staat een code in plaats van je naam, behalve bij een veldonderzoek: dat vullen veldwerkers onder hun eigen naam in.',
+          'Support ziet je naam en e-mailadres bij elk bericht en elke rapportage die je stuurt. Organisatoren zien niet wie iets heeft gerapporteerd.',
         ],
       },
       {
         heading: 'Je locatie',
         paragraphs: [
-          'Nabura gebruikt je locatie alleen als de app open is. Om te vinden wat dichtbij is, stuurt je telefoon een positie die is afgerond op ongeveer een kilometer. Die bewaren we niet. Een speld die je bij een bijdrage of antwoord zet, bewaren we wel precies.',
-          'Je staat alleen bij mensen in de buurt als je zelf aanzet dat buren je mogen vinden.',
+          'Nabura gebruikt je locatie alleen als de app open is. Om te vinden wat dichtbij is, stuurt je telefoon een positie die is afgerond op ongeveer een kilometer. Die bewaren we niet.',
+          'Een pin die je bij een bijdrage of antwoord opslaat, bewaren we wel precies, net als de positie van een inzending bij veldonderzoek. Terwijl je een bijdrage schrijft, wordt de pin al verstuurd om het adres en vergelijkbare bijdragen op te zoeken, tenzij hij in een privacyzone staat.',
+          'Je staat alleen bij mensen in de buurt als je ‘Buren mogen mij vinden’ aanzet.',
         ],
       },
       {
         heading: 'Je routes',
         paragraphs: [
           'Privacyzones blijven op je telefoon en worden uit een route geknipt voordat die wordt verstuurd. Geen andere gebruiker kan je routes openen, maar de beheerders van de server kunnen lezen wat is verstuurd.',
-          'Buurtpatronen tonen een plek pas als er minstens drie mensen langs zijn gekomen. Je notities bij een tocht worden nooit gedeeld.',
+          'Buurtpatronen, die organisatoren kunnen exporteren, tonen een plek pas als er minstens drie mensen zijn langsgekomen. Ook voor het doel en het gevoel van tochten zijn antwoorden van drie mensen nodig. Geen andere gebruiker ziet je notities bij een tocht.',
         ],
       },
       {
         heading: 'Andere bedrijven',
         paragraphs: [
-          'Mapbox levert de kaart en ziet daardoor je IP-adres en het gebied dat je bekijkt. Een e-maildienst bezorgt inlogcodes en berichten aan support. Gebruiksstatistieken voor Mapbox en crashrapporten voor Firebase Crashlytics van Google worden alleen verstuurd als je dat goedvindt. Je kunt dat wijzigen in Instellingen.',
+          'Mapbox levert de kaart en ziet daardoor je IP-adres en het gebied dat je bekijkt. Een e-maildienst bezorgt je codes, en brengt je berichten en rapportages naar support.',
+          'Twee dingen worden alleen verstuurd als je dat goedvindt: kaartgebruik, met je precieze locatie, naar Mapbox, en crashrapporten, met het model van je telefoon en een willekeurig nummer, naar Firebase Crashlytics van Google. Je kunt dat wijzigen in Instellingen.',
         ],
       },
       {
         heading: 'Hoe lang we het bewaren',
         paragraphs: [
-          'We bewaren je gegevens tot je ze verwijdert. Een bijdrage of reactie die je verwijdert, verdwijnt meteen en wordt na 30 dagen gewist.',
-          'Verwijder je je account, dan wissen we je profiel, routes, antwoorden en andere persoonsgegevens binnen 30 dagen. Je bijdragen en reacties blijven staan onder ‘voormalig lid’, tenzij je ook die laat verwijderen.',
+          'We bewaren je gegevens tot je ze verwijdert. Een bijdrage of reactie die je verwijdert, verdwijnt meteen en wordt na 30 dagen gewist. Gewiste gegevens kunnen nog hoogstens 30 dagen in een back-up staan.',
+          'Verwijder je je account, dan wissen we je profiel, routes, antwoorden en andere persoonsgegevens binnen 30 dagen. Je bijdragen en reacties blijven staan onder ‘voormalig lid’, tenzij je ook die laat verwijderen. E-mails die support al heeft ontvangen, worden niet automatisch gewist: vraag support om ze te verwijderen.',
         ],
       },
       {
@@ -81,7 +84,7 @@ export const DUTCH_DOCUMENTS: LegalDocuments = {
       {
         heading: 'Houd het veilig',
         paragraphs: [
-          'Illegale, seksuele of gewelddadige inhoud is verboden. Alles wat kinderen misbruikt of uitbuit, wordt verwijderd en gemeld bij de autoriteiten.',
+          'Illegale, seksuele of gewelddadige inhoud is verboden. Alles wat met misbruik of uitbuiting van kinderen te maken heeft, wordt verwijderd en gemeld bij de autoriteiten.',
           'Nabura is geen hulpdienst. Is iemand in gevaar, bel dan 112.',
         ],
       },
@@ -89,7 +92,7 @@ export const DUTCH_DOCUMENTS: LegalDocuments = {
         heading: 'Als er iets mis is',
         paragraphs: [
           'Je kunt een bijdrage, reactie of persoon rapporteren, en je kunt iedereen blokkeren. Rapportages gaan naar de organisatoren van het project en naar support.',
-          'Organisatoren kunnen inhoud verbergen en mensen uit hun project weren. Wordt iets van jou verborgen, dan zie je waarom. Ben je het er niet mee eens, neem dan contact op met support.',
+          'Organisatoren kunnen inhoud verbergen en mensen uitsluiten van hun project. Wordt iets van jou verborgen, dan zie je waarom. Ben je het er niet mee eens, neem dan contact op met support.',
         ],
       },
     ],
