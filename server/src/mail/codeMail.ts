@@ -48,12 +48,12 @@ const TEXT_BY_LANGUAGE: Record<Language, CodeMailText> = {
   fr: {
     sign_in: {
       subject: 'Votre code de connexion Nabura',
-      instruction: 'Saisissez ce code dans l’application pour vous connecter :',
+      instruction: 'Saisissez ce code dans l’application pour vous connecter\u00A0:',
     },
     deletion: {
       subject: 'Votre code pour supprimer votre compte Nabura',
       instruction:
-        'Saisissez ce code sur la page de suppression pour supprimer définitivement votre compte :',
+        'Saisissez ce code sur la page de suppression pour supprimer définitivement votre compte\u00A0:',
     },
     footnote: `Le code est valable ${MINUTE_COUNT} minutes. Ne le communiquez à personne. Si vous ne l’avez pas demandé, vous pouvez ignorer cet e-mail.`,
   },

@@ -41,7 +41,7 @@ export const DELETION_TEXT_BY_LANGUAGE: Record<Language, DeletionText> = {
     codeSent: 'We hebben een code van zes cijfers gestuurd naar',
     codeLabel: 'Code',
     deleteContent: 'Verwijder ook mijn bijdragen en reacties',
-    confirm: 'Verwijder mijn account',
+    confirm: 'Mijn account verwijderen',
     restart: 'Nieuwe code aanvragen',
     doneTitle: 'Verzoek ontvangen',
     done: 'Als dit adres een Nabura-account had, is dat nu gesloten. De gegevens worden binnen 30 dagen gewist.',
@@ -70,8 +70,8 @@ export const DELETION_TEXT_BY_LANGUAGE: Record<Language, DeletionText> = {
     done: 'Falls zu dieser Adresse ein Nabura-Konto gehörte, ist es jetzt geschlossen. Die Daten werden innerhalb von 30 Tagen gelöscht.',
     emailInvalid: 'Gib eine gültige E-Mail-Adresse ein.',
     codeInvalid: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
-    rateLimited: 'Du hast zu viele Codes angefordert. Versuch es später noch einmal.',
-    failed: 'Bei uns ist etwas schiefgegangen. Versuch es noch einmal.',
+    rateLimited: 'Du hast zu viele Codes angefordert. Versuche es später noch einmal.',
+    failed: 'Bei uns ist etwas schiefgegangen. Versuche es noch einmal.',
   },
   fr: {
     title: 'Supprimer votre compte',
@@ -81,7 +81,7 @@ export const DELETION_TEXT_BY_LANGUAGE: Record<Language, DeletionText> = {
     erased:
       'Votre profil, votre adresse e-mail, vos tracés, vos réponses aux questionnaires, vos j’aime et vos adhésions sont effacés sous 30 jours. C’est définitif.',
     keptHeading: 'Ce qui reste',
-    kept: 'Vos contributions et commentaires restent sous la mention « ancien membre », sauf si vous choisissez de les supprimer aussi.',
+    kept: 'Vos contributions et commentaires restent sous la mention «\u00A0ancien membre\u00A0», sauf si vous choisissez de les supprimer aussi.',
     emailLabel: 'Adresse e-mail',
     sendCode: 'Recevoir un code',
     codeSent: 'Nous avons envoyé un code à six chiffres à',

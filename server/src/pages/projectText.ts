@@ -23,9 +23,9 @@ export const PROJECT_TEXT_BY_LANGUAGE: Record<Language, typeof ENGLISH_TEXT> = {
     openApp: 'Openen in Nabura',
     installHeading: 'Heb je de app nog niet?',
     enterCode:
-      'Installeer Nabura uit je appwinkel en log in. Open Projecten, tik op de QR-knop en typ deze code:',
+      'Installeer Nabura uit je appwinkel en log in. Open ‘Projecten’, tik op de QR-knop en typ deze code:',
     searchProject:
-      'Installeer Nabura uit je appwinkel en log in. Open daarna deze link opnieuw, of zoek de naam onder Projecten.',
+      'Installeer Nabura uit je appwinkel en log in. Open daarna deze link opnieuw, of zoek de naam onder ‘Projecten’.',
     invalidTitle: 'Uitnodiging niet meer geldig',
     invalid: 'Vraag om een nieuwe uitnodiging, of zoek het project op naam in de Nabura-app.',
     unavailableTitle: 'Project niet beschikbaar',
@@ -37,11 +37,11 @@ export const PROJECT_TEXT_BY_LANGUAGE: Record<Language, typeof ENGLISH_TEXT> = {
     openApp: 'In Nabura öffnen',
     installHeading: 'Du hast die App noch nicht?',
     enterCode:
-      'Installiere Nabura aus deinem App-Store und melde dich an. Öffne Projekte, tippe auf das QR-Symbol und gib diesen Code ein:',
+      'Installiere Nabura aus deinem App-Store und melde dich an. Öffne „Projekte“, tippe auf das QR-Symbol und gib diesen Code ein:',
     searchProject:
-      'Installiere Nabura aus deinem App-Store und melde dich an. Öffne dann diesen Link erneut oder suche den Namen unter Projekte.',
+      'Installiere Nabura aus deinem App-Store und melde dich an. Öffne dann diesen Link erneut oder suche den Namen unter „Projekte“.',
     invalidTitle: 'Einladung nicht mehr gültig',
-    invalid: 'Bitte um eine neue Einladung oder suche das Projekt in der Nabura-App nach Namen.',
+    invalid: 'Frag nach einer neuen Einladung oder suche in Nabura nach dem Projektnamen.',
     unavailableTitle: 'Projekt nicht verfügbar',
     unavailable:
       'Vielleicht ist es noch nicht veröffentlicht. Prüfe den Link oder versuche es später.',
@@ -52,9 +52,9 @@ export const PROJECT_TEXT_BY_LANGUAGE: Record<Language, typeof ENGLISH_TEXT> = {
     openApp: 'Ouvrir dans Nabura',
     installHeading: 'Pas encore l’application\u00A0?',
     enterCode:
-      'Installez Nabura depuis votre magasin d’applications et connectez-vous. Ouvrez Projets, touchez le bouton QR et saisissez ce code\u00A0:',
+      'Installez Nabura depuis votre boutique d’applications et connectez-vous. Ouvrez «\u00A0Projets\u00A0», touchez le bouton QR et saisissez ce code\u00A0:',
     searchProject:
-      'Installez Nabura depuis votre magasin d’applications et connectez-vous. Rouvrez ensuite ce lien, ou cherchez le nom dans Projets.',
+      'Installez Nabura depuis votre boutique d’applications et connectez-vous. Rouvrez ensuite ce lien, ou cherchez le nom dans «\u00A0Projets\u00A0».',
     invalidTitle: 'Cette invitation n’est plus valable',
     invalid: 'Demandez une nouvelle invitation, ou cherchez le projet par son nom dans Nabura.',
     unavailableTitle: 'Projet indisponible',
