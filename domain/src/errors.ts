@@ -6,6 +6,7 @@ export const ERROR_STATUS_BY_CODE = {
   photo_unavailable: 400,
   unauthenticated: 401,
   sign_in_code_invalid: 401,
+  session_account_deleted: 401,
   forbidden: 403,
   membership_required: 403,
   user_banned: 403,

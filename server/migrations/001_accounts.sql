@@ -45,7 +45,8 @@ CREATE TABLE one_time_codes (
 CREATE TABLE sessions (
   token_hash text PRIMARY KEY,
   previous_token_hash text UNIQUE,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Null after a deletion request. The row stays until it expires, to tell its phone of the deletion.
+  user_id uuid REFERENCES users ON DELETE CASCADE,
   expires_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON sessions (user_id);

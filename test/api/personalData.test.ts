@@ -51,7 +51,17 @@ describe('a deletion request', () => {
 
     await client.post('/me/deletion-request');
 
-    expectError(await client.post('/auth/refresh', { refreshToken }), 'unauthenticated');
+    expectError(await client.post('/auth/refresh', { refreshToken }), 'session_account_deleted');
+  });
+
+  test('is reported to a session that refreshes after the erasure', async () => {
+    const { client, refreshToken } = await createResident(server);
+    await client.post('/me/deletion-request');
+    await server.runQueuedJobs();
+
+    const response = await client.post('/auth/refresh', { refreshToken });
+
+    expectError(response, 'session_account_deleted');
   });
 
   test('refuses a new sign-in until the erasure', async () => {

@@ -28,9 +28,20 @@ export function createSessionRepository(database: Database) {
       return database.queryRow(
         `UPDATE sessions SET previous_token_hash = $1, token_hash = $2, expires_at = $4
          WHERE (token_hash = $1 OR previous_token_hash = $1) AND expires_at > $3
+           AND user_id IS NOT NULL
          RETURNING user_id AS "userId"`,
         [tokenHash, nextTokenHash, now, expiresAt],
       );
+    },
+
+    /** Returns whether `revokeAccount` ended the session of `tokenHash`. */
+    async isAccountRevoked(tokenHash: string): Promise<boolean> {
+      const rowCount = await database.execute(
+        `SELECT FROM sessions
+         WHERE (token_hash = $1 OR previous_token_hash = $1) AND user_id IS NULL`,
+        [tokenHash],
+      );
+      return rowCount > 0;
     },
 
     async deleteByToken(tokenHash: string): Promise<void> {
@@ -43,7 +54,7 @@ export function createSessionRepository(database: Database) {
     /** Ends the user's sessions and announces the revocation to every process at the commit. */
     async revokeAccount(userId: string, expiresAt: string): Promise<void> {
       await database.execute(
-        `WITH ended_sessions AS (DELETE FROM sessions WHERE user_id = $1),
+        `WITH ended_sessions AS (UPDATE sessions SET user_id = NULL WHERE user_id = $1),
            revocation AS (
              INSERT INTO account_revocations (user_id, expires_at) VALUES ($1, $2)
              ON CONFLICT DO NOTHING

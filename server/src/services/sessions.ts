@@ -60,7 +60,9 @@ export async function refreshSession(
     expiresAt: getTimestamp(clock, SESSION_LIFETIME_MS),
   });
   if (!session) {
-    throw new ApiError('unauthenticated', 'refreshToken is invalid, expired or revoked');
+    throw (await repositories.sessions.isAccountRevoked(hashToken(refreshToken)))
+      ? new ApiError('session_account_deleted', 'The account of refreshToken has been deleted')
+      : new ApiError('unauthenticated', 'refreshToken is invalid, expired or revoked');
   }
 
   return { accessToken: issueAccessToken(dependencies, session.userId), refreshToken: nextToken };

@@ -12,7 +12,7 @@ export function createSessionRepository(tables) {
 
     async rotate({ tokenHash, nextTokenHash, now, expiresAt }) {
       const row = tables.sessions.find(matchToken(tokenHash));
-      if (!row || row.expiresAt <= now) {
+      if (!row?.userId || row.expiresAt <= now) {
         return null;
       }
       return Object.assign(row, {
@@ -22,12 +22,18 @@ export function createSessionRepository(tables) {
       });
     },
 
+    async isAccountRevoked(tokenHash) {
+      return tables.sessions.find(matchToken(tokenHash))?.userId === null;
+    },
+
     async deleteByToken(tokenHash) {
       deleteRows(tables.sessions, matchToken(tokenHash));
     },
 
     async revokeAccount(userId) {
-      deleteRows(tables.sessions, matchFields({ userId }));
+      for (const row of tables.sessions.filter(matchFields({ userId }))) {
+        row.userId = null;
+      }
     },
   };
 }

@@ -8,6 +8,7 @@ export const errors = {
   membership_required: 'Mach zuerst bei diesem Projekt mit.',
   user_banned: 'Du kannst bei diesem Projekt nicht mehr mitmachen.',
   account_deleted: 'Dieses Konto wird gelöscht.',
+  session_account_deleted: 'Dieses Konto wird gelöscht.',
   not_found: 'Das ist nicht mehr verfügbar.',
   invite_invalid: 'Einladung nicht mehr gültig',
   id_conflict: 'Das konnte nicht gespeichert werden. Bitte gib es erneut ein.',

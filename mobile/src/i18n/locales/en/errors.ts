@@ -7,6 +7,7 @@ export const errors = {
   membership_required: 'Join this project first.',
   user_banned: 'You can no longer take part in this project.',
   account_deleted: 'This account is being deleted.',
+  session_account_deleted: 'This account is being deleted.',
   not_found: 'This is no longer available.',
   invite_invalid: 'Invite no longer valid',
   id_conflict: 'This couldn’t be saved. Please enter it again.',

@@ -7,6 +7,7 @@ export const errors = {
   membership_required: 'Rejoignez d’abord ce projet.',
   user_banned: 'Vous ne pouvez plus participer à ce projet.',
   account_deleted: 'Ce compte est en cours de suppression.',
+  session_account_deleted: 'Ce compte est en cours de suppression.',
   not_found: 'Ce contenu n’est plus disponible.',
   invite_invalid: 'Cette invitation n’est plus valable',
   id_conflict: 'L’enregistrement a échoué. Veuillez recommencer la saisie.',

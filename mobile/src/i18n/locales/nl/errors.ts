@@ -8,6 +8,7 @@ export const errors = {
   membership_required: 'Doe eerst mee aan dit project.',
   user_banned: 'Je kunt niet meer meedoen aan dit project.',
   account_deleted: 'Dit account wordt verwijderd.',
+  session_account_deleted: 'Dit account wordt verwijderd.',
   not_found: 'Dit is niet meer beschikbaar.',
   invite_invalid: 'Uitnodiging niet meer geldig',
   id_conflict: 'Dit kon niet worden opgeslagen. Voer het opnieuw in.',
