@@ -1,4 +1,5 @@
 import { ACCESS_TOKEN_LIFETIME_MS } from '@nabura/domain/auth';
+import { waitFor } from '@testing-library/react-native';
 
 import { createClient } from '../factories/clients';
 import { startMemberSession } from '../support/outboxSteps';
@@ -46,6 +47,20 @@ test('a refused refresh token signs the user out', async () => {
   await expect(requestFeed(account)).rejects.toThrow();
 
   expect(session.getAccount()).toBeNull();
+});
+
+test('a refresh for an account that was deleted elsewhere erases its device data', async () => {
+  const { account, member, platform } = await startWithExpiredToken();
+  await account.storage
+    .getCollection({ name: 'notes', isKeptAfterSignOut: true })
+    .putRecord('first', 'text');
+  await member.client.post('/me/deletion-request', { shouldDeleteContent: false });
+
+  await expect(requestFeed(account)).rejects.toThrow();
+
+  await waitFor(() =>
+    expect([...platform.keyValueStore.entries.keys()].join()).not.toContain(member.user.id),
+  );
 });
 
 test('a refresh that ends after sign-out leaves the keychain empty', async () => {

@@ -27,7 +27,7 @@ export function createTokenManager(platform: Platform, initialCredentials: Crede
   const { clock, config, tokenStore } = platform;
   const authClient = createAuthClient(config.apiUrl);
   const tokenChanges = createEmitter();
-  const revocations = createEmitter();
+  const revocations = createEmitter<{ isAccountDeleted: boolean }>();
 
   let credentials = initialCredentials;
   let runningRefresh: Promise<string> | null = null;
@@ -51,8 +51,9 @@ export function createTokenManager(platform: Platform, initialCredentials: Crede
       tokenChanges.emit();
       return credentials.accessToken;
     } catch (error) {
-      if (!isClosed && hasFailureCode(error, 'unauthenticated')) {
-        revocations.emit();
+      const isAccountDeleted = hasFailureCode(error, 'session_account_deleted');
+      if (!isClosed && (isAccountDeleted || hasFailureCode(error, 'unauthenticated'))) {
+        revocations.emit({ isAccountDeleted });
       }
       throw error;
     } finally {

@@ -29,7 +29,9 @@ export async function openSession(platform: Platform) {
 
   function activateAccount(user: User, credentials: Credentials, storage: RecordStorage) {
     account = openAccount(platform, { user, credentials, storage, deviceSettings });
-    account.tokens.subscribeToRevocation(() => signOut().catch(crashReporter.recordError));
+    account.tokens.subscribeToRevocation(({ isAccountDeleted }) =>
+      signOut({ shouldEraseData: isAccountDeleted }).catch(crashReporter.recordError),
+    );
     accountChanges.emit();
   }
 
