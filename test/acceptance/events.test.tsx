@@ -40,7 +40,7 @@ test.each([
     expectedCard: /^Oct31Night walkSun 00:15–04:00/,
   },
 ])(
-  'field case 5: an event across the clock change of $date keeps its date and times',
+  'an event across the clock change of $date keeps its date and times',
   async ({ date, expectedPeriod, expectedDate, expectedCard }) => {
     const { server, platform } = await startEnvironment();
     const { project, organiser } = await createProject(server);

@@ -60,7 +60,7 @@ test('check 7: a recording of 40 s and 60 m is not saved, and a message says why
   expect(readDeviceStorage(platform)).not.toContain('"points"');
 });
 
-test('field case 13: a first fix 60 km away adds nothing to the distance', async () => {
+test('a first fix 60 km away adds nothing to the distance', async () => {
   const { server, platform, launchAt } = await startResidentEnvironment();
   platform.location.position = movePosition(HOME, 0, 60_000);
   await launchAt('traces');

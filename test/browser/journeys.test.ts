@@ -7,10 +7,13 @@ import {
   expectRole,
   expectText,
   postIdeaWithPhotos,
+  postReport,
+  publishProject,
+  publishReview,
   signUpWithMailedCode,
 } from './support/steps';
 
-jest.setTimeout(120_000);
+jest.setTimeout(240_000);
 
 const preview = setUpPreview();
 
@@ -21,8 +24,9 @@ test('a new user signs in, joins a project and posts an idea to the Feed and the
     position: getStreetPosition('Meidoornstraat', 5.5),
   });
   await signUpWithMailedCode(preview, phone, 'robin@example.org');
+  await phone.tapControl('Allow location');
 
-  await phone.tapControl('Join a project nearby');
+  await phone.tapControl(/^Join a project nearby/);
   await phone.tapControl(PROJECTS.stationSquare.title);
   await phone.tapControl('Join');
   await phone.waitForText(/^Member$/);
@@ -102,5 +106,51 @@ describe('the preview frame', () => {
 
     const mail = page.locator('details', { hasText: 'alex@example.org' });
     expect(await mail.textContent()).toContain(await preview.readMailedCode('alex@example.org'));
+  });
+});
+
+describe('an organiser', () => {
+  const REVIEWS = [
+    { status: 'Under review', reply: 'The parks team is having a look.' },
+    { status: 'Planned', reply: 'A new swing arrives on Thursday.' },
+    { status: 'Done', reply: 'The new swing is up.' },
+  ];
+
+  test('sets up a project from nothing, and a new user joins it by invite link', async () => {
+    const title = 'Quiet streets by the mill';
+    const organiser = await preview.launchPhone('organiser');
+    await publishProject(organiser, title);
+    await organiser.tapControl('Invite');
+    const inviteUrl = await organiser.locateText('/invite/').textContent();
+
+    const newUser = await preview.launchPhone(null, { locationPermission: 'undecided' });
+    await newUser.openLink(inviteUrl);
+    await signUpWithMailedCode(preview, newUser, 'invited@example.org');
+    await newUser.tapControl('Not now');
+
+    await expectRole(newUser, 'heading', title);
+    await expectText(newUser, 'Leave project');
+    expect([...organiser.errors, ...newUser.errors]).toEqual([]);
+  });
+
+  test('takes a report from posted to completed, and its author sees each step', async () => {
+    const title = 'Broken swing in the playground';
+    const author = await preview.launchPhone('resident');
+    await postReport(author, title);
+    await author.tapControl('Feed');
+    const organiser = await preview.launchPhone('organiser');
+    await organiser.tapControl(title);
+
+    for (const review of REVIEWS) {
+      await publishReview(organiser, review);
+
+      await author.tapControl('Updates');
+      await author.tapControl(review.reply);
+      await expectText(author, `${review.status} · reply from the organiser`);
+      await expectText(author, review.reply);
+
+      await author.tapControl('Back');
+      await author.tapControl('Back');
+    }
   });
 });

@@ -1,3 +1,5 @@
+import { tapMap } from '../../../dev/browser/mapActions';
+
 export async function expectText(phone, text) {
   await expect(phone.waitForText(text)).resolves.toBeUndefined();
 }
@@ -6,6 +8,7 @@ export async function expectRole(phone, role, name) {
   await expect(phone.page.getByRole(role, { name }).waitFor()).resolves.toBeUndefined();
 }
 
+/** Ends on the Location permission screen. */
 export async function signUpWithMailedCode(preview, phone, email) {
   await phone.fillField('E-mail address', email);
   await phone.tapControl('Send me a code');
@@ -15,7 +18,6 @@ export async function signUpWithMailedCode(preview, phone, email) {
   await phone.fillField('Your name', 'Robin');
   await phone.tapControl('I accept the community rules');
   await phone.tapControl('Continue');
-  await phone.tapControl('Allow location');
 }
 
 export async function centerMapOnDevice(phone) {
@@ -38,4 +40,35 @@ export async function postIdeaWithPhotos(phone, title) {
   await phone.fillField('Title', title);
   await phone.tapControl('Greenery');
   await phone.tapControl('Save');
+}
+
+export async function postReport(phone, title) {
+  await phone.tapControl('Map');
+  await phone.tapControl('Add to the map');
+  await phone.tapControl('Report');
+  await phone.fillField('Title', title);
+  await phone.tapControl('Save');
+  await phone.waitForText('No comments yet.');
+  await phone.tapControl('Back');
+}
+
+export async function publishReview(phone, { status, reply }) {
+  await phone.tapControl('Reply as organiser');
+  await phone.tapControl(status);
+  await phone.fillField('Your reply', reply);
+  await phone.tapControl('Publish reply');
+  await phone.waitForText('Reply as organiser');
+}
+
+export async function publishProject(phone, title) {
+  await phone.tapControl('Projects');
+  await phone.tapControl('Create project');
+  await phone.fillField('Project name', title);
+  await phone.tapControl('Draw it on the map');
+  await tapMap(phone, [0.2, 0.3], [0.7, 0.3], [0.7, 0.7], [0.2, 0.7]);
+  await phone.tapControl('Done');
+  await phone.tapControl('Create project');
+  await phone.tapControl('Publish project');
+  await phone.waitForText('Open the project to everyone?');
+  await phone.tapControl('Publish project');
 }
