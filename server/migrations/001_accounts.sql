@@ -3,9 +3,12 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- unaccent is only STABLE; naming its dictionary makes this wrapper safe to use in an index.
+-- As an SQL function it would be planned again in every transaction.
 CREATE FUNCTION normalize_search_text(text) RETURNS text
-  LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+  LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT AS $$
+BEGIN
   RETURN lower(public.unaccent('public.unaccent'::regdictionary, $1));
+END $$;
 
 CREATE TABLE users (
   id uuid PRIMARY KEY,

@@ -172,25 +172,21 @@ CREATE TABLE contribution_search_texts (
 CREATE INDEX ON contribution_search_texts USING gin (search_text gin_trgm_ops)
   WITH (gin_pending_list_limit = 1024);
 
--- Adds `items` to the counts when `delta` is 1, and subtracts them when it is -1.
-CREATE FUNCTION count_contributions(items contributions[], delta integer) RETURNS void
+-- Adds `item` to the counts when `delta` is 1, and subtracts it when `delta` is -1.
+CREATE FUNCTION count_contribution(item contributions, delta integer) RETURNS void
   LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO map_cells AS cells (resolution, x, y, type, project_id, count, lat_sum, lng_sum)
-  SELECT resolution, get_grid_index(lng, resolution) AS x, get_grid_index(lat, resolution) AS y,
-    type, project_id, delta * count(*), delta * sum(lat), delta * sum(lng)
-  FROM unnest(items), map_resolutions
-  GROUP BY resolution, x, y, type, project_id
-  ORDER BY resolution DESC
+  SELECT resolution, get_grid_index(item.lng, resolution), get_grid_index(item.lat, resolution),
+    item.type, item.project_id, delta, delta * item.lat, delta * item.lng
+  FROM map_resolutions
   ON CONFLICT (resolution, x, y, type, project_id) DO UPDATE SET
     count = cells.count + excluded.count,
     lat_sum = cells.lat_sum + excluded.lat_sum,
     lng_sum = cells.lng_sum + excluded.lng_sum;
 
   INSERT INTO contribution_counts AS counts (project_id, type, theme, review_status, count)
-  SELECT project_id, type, coalesce(theme, ''), review_status, delta * count(*)
-  FROM unnest(items)
-  GROUP BY project_id, type, theme, review_status
+  VALUES (item.project_id, item.type, coalesce(item.theme, ''), item.review_status, delta)
   ON CONFLICT (project_id, type, theme, review_status) DO UPDATE SET
     count = counts.count + excluded.count;
 END $$;
@@ -206,10 +202,10 @@ BEGIN
   END IF;
 
   IF OLD.status = 'published' THEN
-    PERFORM count_contributions(ARRAY[OLD], -1);
+    PERFORM count_contribution(OLD, -1);
   END IF;
   IF NEW.status = 'published' THEN
-    PERFORM count_contributions(ARRAY[NEW], 1);
+    PERFORM count_contribution(NEW, 1);
   END IF;
   RETURN NULL;
 END $$;

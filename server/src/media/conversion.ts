@@ -17,7 +17,7 @@ export const THUMBNAIL_MAX_BYTE_COUNT = 45_000;
 sharp.cache(false);
 
 /** A conversion holds about 50 MB, so the others wait with their upload on disk. */
-const limitConcurrency = pLimit(2);
+const limitConcurrency = pLimit(1);
 
 function resizeImage(input: string | Buffer, edgePx: number) {
   // Some cameras write JPEG files that decode correctly but with a warning.

@@ -1,6 +1,6 @@
 import { idSchema } from '@nabura/domain/primitives';
 import { buildProjectUrl } from '@nabura/domain/projectLinks';
-import { toString as renderQrCode } from 'qrcode';
+import { toBuffer as renderQrCode } from 'qrcode';
 import sharp from 'sharp';
 
 import type { Dependencies } from '../dependencies';
@@ -43,9 +43,15 @@ export async function renderProjectQrCode(
 ): Promise<Buffer> {
   assertCanReadProject(await repositories.projects.findAccess(projectId, userId));
 
-  // qrcode's own PNG encoder would block the event loop. At 72 dpi one module is one pixel.
-  const svg = await renderQrCode(buildProjectUrl(config.publicUrl, projectId), { type: 'svg' });
-  return sharp(Buffer.from(svg), { density: 72 * QR_CODE_SCALE })
+  // Encoding the full size with qrcode would block the event loop, so sharp enlarges it.
+  const url = buildProjectUrl(config.publicUrl, projectId);
+  const image = sharp(await renderQrCode(url, { scale: 1 }));
+  const { width } = await image.metadata();
+  return image
+    .flatten()
+    .greyscale()
+    .resize({ width: width * QR_CODE_SCALE, kernel: 'nearest' })
+    .toColourspace('b-w')
     .png()
     .toBuffer();
 }
