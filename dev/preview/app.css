@@ -117,3 +117,10 @@ body > div[style*='safe-area-inset-top'] {
     left: 20px;
   }
 }
+
+/* A covered screen keeps its layout, as on a phone. At size 0 its sheet and map would move. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
