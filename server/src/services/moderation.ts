@@ -4,12 +4,45 @@ import type { ModerationInput } from '@nabura/domain/moderation';
 
 import { getTimestamp } from '../clock';
 import type { Dependencies } from '../dependencies';
+import type { ContributionAccess } from '../repositories/contributionSql';
 import { assertCanModerateProject } from './assertions';
 import { getCommentWithContribution } from './comments';
 import { getContribution } from './contributions';
 
-function getModerationReason({ status, reason }: ModerationInput): string | null {
-  return status === 'hidden' && reason ? reason : null;
+interface ModeratedContent<Content> {
+  targetType: 'contribution' | 'comment';
+  content: Content;
+  contributionId: string;
+  contribution: ContributionAccess;
+}
+
+/** Sets the status, tells the author of a change, and resolves the flags on the content. */
+async function applyModeration<Content extends Contribution | Comment>(
+  { clock, runTransaction }: Dependencies,
+  userId: string,
+  { status, reason }: ModerationInput,
+  { targetType, content, contributionId, contribution }: ModeratedContent<Content>,
+): Promise<Content> {
+  assertCanModerateProject(contribution.projectAccess);
+  const moderationReason = status === 'hidden' && reason ? reason : null;
+
+  await runTransaction(async ({ comments, contributions, flags, notifications }) => {
+    const repository = targetType === 'comment' ? comments : contributions;
+    await repository.moderate(content.id, status, moderationReason);
+    if (status !== content.status) {
+      await notifications.insertForUser({
+        kind: status === 'hidden' ? `${targetType}_hidden` : `${targetType}_restored`,
+        userId: content.authorId,
+        subjectId: contributionId,
+        body: moderationReason,
+        actorId: userId,
+        createdAt: getTimestamp(clock),
+      });
+    }
+    await flags.resolve(contribution.projectId, { targetType, targetId: content.id });
+  });
+
+  return { ...content, status, moderationReason };
 }
 
 export async function moderateContribution(
@@ -19,28 +52,12 @@ export async function moderateContribution(
   input: ModerationInput,
 ): Promise<Contribution> {
   const contribution = await getContribution(dependencies, userId, id);
-  assertCanModerateProject(contribution.projectAccess);
-
-  const moderationReason = getModerationReason(input);
-  await dependencies.runTransaction(async transaction => {
-    await transaction.contributions.moderate(id, input.status, moderationReason);
-    if (input.status !== contribution.status) {
-      await transaction.notifications.insertForUser({
-        kind: input.status === 'hidden' ? 'contribution_hidden' : 'contribution_restored',
-        userId: contribution.authorId,
-        subjectId: id,
-        body: moderationReason,
-        actorId: userId,
-        createdAt: getTimestamp(dependencies.clock),
-      });
-    }
-    await transaction.flags.resolve(contribution.projectId, {
-      targetType: 'contribution',
-      targetId: id,
-    });
+  return applyModeration(dependencies, userId, input, {
+    targetType: 'contribution',
+    content: contribution,
+    contributionId: id,
+    contribution,
   });
-
-  return { ...contribution, status: input.status, moderationReason };
 }
 
 export async function moderateComment(
@@ -50,26 +67,10 @@ export async function moderateComment(
   input: ModerationInput,
 ): Promise<Comment> {
   const { comment, contribution } = await getCommentWithContribution(dependencies, userId, id);
-  assertCanModerateProject(contribution.projectAccess);
-
-  const moderationReason = getModerationReason(input);
-  await dependencies.runTransaction(async transaction => {
-    await transaction.comments.moderate(id, input.status, moderationReason);
-    if (input.status !== comment.status) {
-      await transaction.notifications.insertForUser({
-        kind: input.status === 'hidden' ? 'comment_hidden' : 'comment_restored',
-        userId: comment.authorId,
-        subjectId: comment.contributionId,
-        body: moderationReason,
-        actorId: userId,
-        createdAt: getTimestamp(dependencies.clock),
-      });
-    }
-    await transaction.flags.resolve(contribution.projectId, {
-      targetType: 'comment',
-      targetId: id,
-    });
+  return applyModeration(dependencies, userId, input, {
+    targetType: 'comment',
+    content: comment,
+    contributionId: comment.contributionId,
+    contribution,
   });
-
-  return { ...comment, status: input.status, moderationReason };
 }
