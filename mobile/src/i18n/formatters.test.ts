@@ -23,8 +23,8 @@ test.each([
   ['2027-01-07T12:01:00Z', '23\u00A0h'],
   ['2027-01-07T08:00:00Z', 'yesterday'],
   ['2027-01-06T22:00:00Z', '2\u00A0days'],
-  ['2026-12-24T12:00:00Z', '24 Dec'],
-  ['2026-01-24T12:00:00Z', '24 Jan 2026'],
+  ['2026-12-24T12:00:00Z', '24\u00A0Dec'],
+  ['2026-01-24T12:00:00Z', '24\u00A0Jan\u00A02026'],
 ])('formats the age of %s as %s', (instant, expected) => {
   expect(createFormattersFor('en').formatAge(instant)).toBe(expected);
 });

@@ -78,7 +78,9 @@ export function createFormatters(language: Language, t: TFunction, clock: Clock)
     if (dayCount < 7) {
       return t('age.days', { value: dayCount });
     }
-    return formatDate(instant, { year: dayCount < YEARLESS_DAY_COUNT ? undefined : 'numeric' });
+
+    const year = dayCount < YEARLESS_DAY_COUNT ? undefined : 'numeric';
+    return formatDate(instant, { year }).replace(/ /g, '\u00A0');
   }
 
   return {

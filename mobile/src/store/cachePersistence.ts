@@ -37,7 +37,7 @@ function isPagedData(value: unknown): value is PagedData<unknown> {
 }
 
 function truncatePages(value: unknown): unknown {
-  if (!isPagedData(value)) {
+  if (!isPagedData(value) || value.pages.length <= MAX_PAGE_COUNT) {
     return value;
   }
   return {
@@ -103,15 +103,7 @@ export function createCachePersistence({ clock, crashReporter }: Platform, stora
     }
   }
 
-  const middleware: Middleware<object, { api: ApiState }> = store => next => action => {
-    const previousQueries = store.getState().api.queries;
-    const result = next(action);
-    const { queries } = store.getState().api;
-
-    if (queries === previousQueries || baseApi.util.resetApiState.match(action)) {
-      return result;
-    }
-
+  function storeChanges(queries: ApiState['queries'], previousQueries: ApiState['queries']) {
     for (const [cacheKey, entry] of Object.entries(queries)) {
       const previousEntry = previousQueries[cacheKey];
       const isRestored = !previousEntry && collection.getRecord(cacheKey)?.value === entry?.data;
@@ -119,14 +111,27 @@ export function createCachePersistence({ clock, crashReporter }: Platform, stora
         storeChange(cacheKey, entry, previousEntry).catch(crashReporter.recordError);
       }
     }
+  }
 
-    // RTK Query drops a result that no screen uses. The stored copy takes its place, so that the
-    // screen still opens offline; mounting that screen revalidates it.
-    if (baseApi.internalActions.removeQueryResult.match(action)) {
-      const storedQuery = collection.getRecord(action.payload.queryCacheKey);
-      if (storedQuery) {
-        store.dispatch(createRestoreAction([storedQuery]));
-      }
+  const middleware: Middleware<object, { api: ApiState }> = store => next => action => {
+    const previousQueries = store.getState().api.queries;
+
+    // RTK Query removes a result that no screen uses. A stored one stays, or returns with fewer
+    // pages, so that its screen still opens offline; mounting that screen revalidates it.
+    const storedQuery =
+      baseApi.internalActions.removeQueryResult.match(action) &&
+      collection.getRecord(action.payload.queryCacheKey);
+    if (storedQuery && storedQuery.value === previousQueries[storedQuery.cacheKey]?.data) {
+      return action;
+    }
+
+    const result = next(action);
+    const { queries } = store.getState().api;
+
+    if (storedQuery) {
+      store.dispatch(createRestoreAction([storedQuery]));
+    } else if (queries !== previousQueries) {
+      storeChanges(queries, previousQueries);
     }
     return result;
   };
