@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
 
 import { migrateDatabase } from '../../server/src/database/migrate';
-import { DATA_DIRECTORY } from '../paths';
 import { seedDatabase } from '../seed/seedDatabase';
 import { dropDatabase, getDatabaseName } from './database';
 import { startMailInbox } from './mailInbox';
@@ -18,9 +18,9 @@ export interface Backend {
   environment: Record<string, string>;
 }
 
-/** Returns the directory of the files that belong to the database. */
+/** Returns the directory of a database's files. Like the database, every checkout shares it. */
 export function getBackendDirectory(databaseUrl: string): string {
-  return path.join(DATA_DIRECTORY, getDatabaseName(databaseUrl));
+  return path.join(os.homedir(), '.cache/nabura', getDatabaseName(databaseUrl));
 }
 
 export async function deleteBackendData(databaseUrl: string): Promise<void> {
