@@ -6,6 +6,7 @@ import {
   centerMapOnDevice,
   expectRole,
   expectText,
+  expectTextWithoutScrolling,
   postIdeaWithPhotos,
   postReport,
   publishProject,
@@ -37,7 +38,7 @@ test('a new user signs in, joins a project and posts an idea to the Feed and the
 
   await phone.tapControl('Back');
   await phone.tapControl('Feed');
-  await expectText(phone, title);
+  await expectTextWithoutScrolling(phone, title);
 
   await centerMapOnDevice(phone);
   await phone.page.getByRole('group', { name: 'Map of the neighbourhood' }).click();
@@ -51,6 +52,9 @@ test('an idea posted offline reaches a neighbour after reconnecting', async () =
   await author.setDeviceState({ isOnline: false });
   await postIdeaWithPhotos(author, title);
   await expectText(author, 'Waiting to send');
+  await author.tapControl('Back');
+  await author.tapControl('Feed');
+  await expectTextWithoutScrolling(author, title);
 
   const creation = author.page.waitForResponse('**/api/contributions');
   await author.setDeviceState({ isOnline: true });

@@ -4,6 +4,22 @@ export async function expectText(phone, text) {
   await expect(phone.waitForText(text)).resolves.toBeUndefined();
 }
 
+export async function expectTextWithoutScrolling(phone, text) {
+  await phone.waitForText(text);
+  await phone.waitUntilIdle();
+
+  const isInViewport = await phone.page
+    .getByText(text)
+    .filter({ visible: true })
+    .evaluateAll(elements =>
+      elements.some(element => {
+        const { x, y } = element.getBoundingClientRect();
+        return element.ownerDocument.elementsFromPoint(x + 1, y + 1).includes(element);
+      }),
+    );
+  expect(isInViewport).toBe(true);
+}
+
 export async function expectRole(phone, role, name) {
   await expect(phone.page.getByRole(role, { name }).waitFor()).resolves.toBeUndefined();
 }

@@ -19,6 +19,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { useUnsentContributions } from '../../hooks/contributions/useUnsentContributions';
 import { useNewFeedItems } from '../../hooks/feed/useNewFeedItems';
+import { useScrollToOwnPost } from '../../hooks/feed/useScrollToOwnPost';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJoinedProjects } from '../../hooks/useJoinedProjects';
 import { useGetFeedInfiniteQuery } from '../../store/feedApi';
@@ -56,6 +57,7 @@ export function FeedScreen() {
   const { hasNewItems, clearNewItems } = useNewFeedItems(fetchedItems, type);
 
   const unsentContributions = useUnsentContributions();
+  useScrollToOwnPost(listRef, unsentContributions[0]?.id);
   const unsentItems = useMemo(
     () => unsentContributions.filter(contribution => type === null || contribution.type === type),
     [unsentContributions, type],
