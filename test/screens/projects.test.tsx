@@ -116,6 +116,22 @@ describe('the Projects tab', () => {
 });
 
 describe('Project detail', () => {
+  test('loads its contributions on "Try again"', async () => {
+    const { platform, project, member, url } = await startWithProject();
+    await createContribution(member, project, { title: 'A bench by the lock' });
+    const contributionsPath = `/projects/${project.id}/contributions`;
+    platform.network.interceptRequests(({ path }) =>
+      path === contributionsPath ? 503 : undefined,
+    );
+    await launchApp(platform, { account: member, url });
+    await screen.findByText('That didn’t load');
+    platform.network.interceptRequests();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('A bench by the lock')).toBeOnTheScreen();
+  });
+
   test('joins the project', async () => {
     const { platform, project, visitor, url } = await startWithProject();
     await launchApp(platform, { account: visitor, url });

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { Section } from '../common/Section';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { ListSkeleton } from '../states/Skeletons';
+import { SectionPlaceholder } from '../states/SectionPlaceholder';
 import { ContributionRow } from './ContributionRow';
 
 const PREVIEW_COUNT = 3;
@@ -20,7 +20,7 @@ export function ProjectContributionSection({ project }: { project: Project }) {
   const navigation = useNavigation();
   const projectId = project.id;
 
-  const { currentData, isLoading } = useListContributionsInfiniteQuery({
+  const { currentData, isError, refetch } = useListContributionsInfiniteQuery({
     path: `/projects/${projectId}/contributions`,
     params: { sort: 'likes' },
   });
@@ -36,7 +36,7 @@ export function ProjectContributionSection({ project }: { project: Project }) {
       title={t('list.title')}
       action={project.contributionCount > 0 ? seeAllAction : undefined}
     >
-      {isLoading && <ListSkeleton rowCount={1} />}
+      {!currentData && <SectionPlaceholder isError={isError} onRetry={refetch} />}
       {contributions.length > 0 && (
         <SurfaceCard>
           {contributions.map(contribution => (

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useListContributionsInfiniteQuery } from '../../store/contributionsApi';
 import { listPagedItems, removeDuplicateItems } from '../../store/paging';
-import { Banner } from '../common/Banner';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
-import { ListSkeleton } from '../states/Skeletons';
 import { ContributionPreviewRow } from '../contributions/ContributionPreviewRow';
+import { SectionPlaceholder } from '../states/SectionPlaceholder';
 
 interface ContributionPreviewSectionProps {
   title: string;
@@ -41,15 +40,7 @@ export function ContributionPreviewSection(props: ContributionPreviewSectionProp
   return (
     <Section title={title}>
       {currentData && <RowGroup>{emptyRow}</RowGroup>}
-      {!currentData && !isError && <ListSkeleton rowCount={1} />}
-      {!currentData && isError && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          title={t('loadError.title')}
-          action={{ label: t('actions.tryAgain'), onPress: refetch }}
-        />
-      )}
+      {!currentData && <SectionPlaceholder isError={isError} onRetry={refetch} />}
     </Section>
   );
 }
