@@ -108,14 +108,14 @@ describe('reminders', () => {
     const { platform, member, event, listScheduled } = await createFixture();
     await sendRsvp(member, event);
     await launchApp(platform, { account: member, url: 'nabura://updates' });
-    await screen.findByText('Reminders are off');
+    await screen.findByText('Notifications aren’t allowed');
 
     await changeDevice(() => platform.lifecycle.setInForeground(false));
     platform.notifications.permission.status = 'granted';
     await changeDevice(() => platform.lifecycle.setInForeground(true));
 
     await waitFor(() => expect(listScheduled()).toHaveLength(2));
-    expect(screen.queryByText('Reminders are off')).toBeNull();
+    expect(screen.queryByText('Notifications aren’t allowed')).toBeNull();
   });
 
   test('move with the event', async () => {

@@ -30,6 +30,13 @@ test.each([
 });
 
 test.each([
+  ['en', '30\u00A0Dec 2026'],
+  ['de', '30.\u00A0Dez. 2026'],
+])('keeps day and month on one line in %s', (language, expected) => {
+  expect(createFormattersFor(language).formatDate('2026-12-30T12:00:00Z')).toBe(expected);
+});
+
+test.each([
   [['tr-TR', 'fr-BE', 'nl-BE'], 'fr'],
   [['tr-TR'], 'en'],
 ])('selects for the locales %j the language %s', (locales, expected) => {

@@ -44,12 +44,13 @@ export function createFormatters(language: Language, t: TFunction, clock: Clock)
     return new Intl.DateTimeFormat(locale, options).format(new Date(instant));
   }
 
-  /** Includes the year unless it is the current one. */
+  /** Includes the year unless it is the current one. No line breaks between day and month. */
   function formatDate(instant: Instant, options?: Intl.DateTimeFormatOptions): string {
     const isCurrentYear =
       new Date(instant).getFullYear() === new Date(clock.getTimeMs()).getFullYear();
     const year = isCurrentYear ? undefined : 'numeric';
-    return formatInstant(instant, { day: 'numeric', month: 'short', year, ...options });
+    const date = formatInstant(instant, { day: 'numeric', month: 'short', year, ...options });
+    return date.replace(/(\d\.?) /, '$1\u00A0');
   }
 
   function formatTime(instant: Instant): string {

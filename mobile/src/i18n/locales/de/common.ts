@@ -37,7 +37,7 @@ export const common = {
     you: 'Du',
   },
   age: {
-    justNow: 'gerade eben',
+    justNow: 'gerade\u00A0eben',
     minutes: '{{value}}\u00A0Min.',
     hours: '{{value}}\u00A0Std.',
     yesterday: 'gestern',

@@ -68,7 +68,7 @@ export const contributions = {
   detail: {
     openProject: 'Projekt ansehen',
     officialReply: 'Antwort der Projektleitung',
-    replyOfficially: 'Als Projektleitung antworten',
+    replyOfficially: 'Offiziell antworten',
   },
   comments: {
     title: 'Kommentare',

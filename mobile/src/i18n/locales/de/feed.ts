@@ -5,7 +5,7 @@ export const feed = {
   join: {
     title: 'Alles beginnt mit einem Projekt',
     message: 'Hier erscheinen Ideen, Orte und Veranstaltungen deiner Nachbarn.',
-    action: 'Projekt in der Nähe finden',
+    action: 'Projekt finden',
     hint: 'Mitglieder können posten und mitreden.',
   },
   empty: {

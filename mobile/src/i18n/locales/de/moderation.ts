@@ -92,8 +92,8 @@ export const moderation = {
     reporterCount_one: 'Von {{count}} Person gemeldet',
     reporterCount_other: 'Von {{count}} Personen gemeldet',
     quotedNote: '„{{note}}“',
-    dismiss: 'Verwerfen',
-    dismissed: 'Hinweis verworfen',
+    dismiss: 'Ignorieren',
+    dismissed: 'Hinweis ignoriert',
     ban: 'Ausschließen',
     banTitle: '{{name}} vom Projekt ausschließen?',
     banMessage:

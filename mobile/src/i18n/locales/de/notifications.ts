@@ -30,7 +30,7 @@ export const notifications = {
   likeWithOthers_one: '{{name}} und {{count}} weiteren Person gefällt das',
   likeWithOthers_other: '{{name}} und {{count}} weiteren Personen gefällt das',
   permission: {
-    title: 'Erinnerungen sind aus',
+    title: 'Mitteilungen sind nicht erlaubt',
     message: 'Erlaube Mitteilungen, damit wir dich an Veranstaltungen und Fristen erinnern können.',
     action: 'Mitteilungen erlauben',
   },

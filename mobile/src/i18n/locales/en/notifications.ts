@@ -30,7 +30,7 @@ export const notifications = {
   likeWithOthers_one: '{{name}} and {{count}} other like this',
   likeWithOthers_other: '{{name}} and {{count}} others like this',
   permission: {
-    title: 'Reminders are off',
+    title: 'Notifications aren’t allowed',
     message: 'Allow notifications to get a nudge before events and deadlines.',
     action: 'Allow notifications',
   },

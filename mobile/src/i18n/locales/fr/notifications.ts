@@ -31,7 +31,7 @@ export const notifications = {
   likeWithOthers_one: '{{name}} et {{count}} autre personne aiment votre contribution',
   likeWithOthers_other: '{{name}} et {{count}} autres personnes aiment votre contribution',
   permission: {
-    title: 'Les rappels sont désactivés',
+    title: 'Notifications non autorisées',
     message:
       'Autorisez les notifications pour recevoir un rappel avant les événements et les échéances.',
     action: 'Autoriser les notifications',

@@ -44,8 +44,7 @@ export const questionnaires = {
     start: 'Commencer',
     continue: 'Reprendre le brouillon',
     privacyTitle: 'Sans votre nom',
-    privacyMessage:
-      'Les organisateurs voient vos réponses sous un code, sans votre nom ni votre e-mail.',
+    privacyMessage: 'Les organisateurs voient vos réponses sous un code, sans nom ni e-mail.',
     draftTitle: 'À votre rythme',
     draftMessage: 'Chaque réponse reste sur votre téléphone jusqu’à l’envoi.',
   },

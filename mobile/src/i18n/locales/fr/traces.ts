@@ -193,7 +193,7 @@ export const traces = {
     delete: 'Supprimer la zone',
     deleteTitle: 'Supprimer cette zone\u00A0?',
     deleteMessage:
-      'Vos prochains trajets dans ce secteur seront partagés en entier. Ce qui a été retiré le reste.',
+      'Vos prochains trajets dans ce secteur seront partagés en entier. Les parties déjà retirées ne seront pas rétablies.',
     deviceMessage:
       'Nous ne recevons jamais vos zones\u00A0: ajoutez-les de nouveau sur un autre téléphone ou après une réinstallation.',
     trimmingTitle: 'Vos zones ne sont pas encore retirées des anciens trajets',

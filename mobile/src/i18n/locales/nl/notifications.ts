@@ -30,7 +30,7 @@ export const notifications = {
   likeWithOthers_one: '{{name}} en {{count}} ander vinden dit leuk',
   likeWithOthers_other: '{{name}} en {{count}} anderen vinden dit leuk',
   permission: {
-    title: 'Herinneringen staan uit',
+    title: 'Notificaties zijn niet toegestaan',
     message:
       'Sta notificaties toe, dan krijg je een seintje voordat een evenement begint of iets sluit.',
     action: 'Notificaties toestaan',
