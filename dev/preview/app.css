@@ -82,7 +82,10 @@ body > div[style*='safe-area-inset-top'] {
   left: 0;
   display: flex;
   gap: 8px;
-  margin: 8px;
+  margin: 6px;
+  padding: 2px 6px;
+  border-radius: 10px;
+  background: light-dark(#fff, #101214);
   color: light-dark(#5b636e, #a9b2bc);
   font: 700 12px/16px Roboto;
   pointer-events: none;

@@ -2,6 +2,9 @@ import type { i18n } from 'i18next';
 
 import type { Phone, PhoneOptions } from '../browser/phone';
 
+/** Advancing the clock by this much dismisses a toast. */
+export const TOAST_DURATION_MS = 5000;
+
 export interface ScenarioContext extends Phone {
   /** Translates into the variant's language. */
   t: i18n['t'];

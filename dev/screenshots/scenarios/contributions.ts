@@ -1,5 +1,6 @@
 import { PROJECTS } from '../../seed/projects';
 import { getSeedId } from '../../seed/seedIds';
+import { TOAST_DURATION_MS } from '../scenario';
 import type { Scenario } from '../scenario';
 
 function buildDetailLink(title: string): string {
@@ -95,11 +96,20 @@ export const scenarios: Scenario[] = [
     name: 'Pin in a privacy zone',
     // The surveyor has no seeded trace that a zone would trim.
     login: 'surveyor',
-    run: async ({ t, capture, openLink, scrollToText, tapControl, waitUntilIdle }) => {
+    run: async ({
+      t,
+      advanceClock,
+      capture,
+      openLink,
+      scrollToText,
+      tapControl,
+      waitUntilIdle,
+    }) => {
       await openLink('nabura://privacy-zones');
       await tapControl(t('traces:zones.add'));
       await tapControl(t('actions.save'));
       await tapControl(t('actions.back'));
+      await advanceClock(TOAST_DURATION_MS);
 
       await tapControl(t('tabs.Map'));
       await waitUntilIdle();

@@ -1,6 +1,7 @@
 import { EVENTS } from '../../seed/activities';
 import { PROJECTS } from '../../seed/projects';
 import { getSeedId } from '../../seed/seedIds';
+import { TOAST_DURATION_MS } from '../scenario';
 import type { Scenario } from '../scenario';
 
 function getEventLink({ title }: { title: string }): string {
@@ -52,6 +53,7 @@ export const scenarios: Scenario[] = [
     login: 'resident',
     run: async ({
       t,
+      advanceClock,
       capture,
       failRequests,
       openLink,
@@ -66,6 +68,7 @@ export const scenarios: Scenario[] = [
       await tapControl(t('events:rsvp.going'));
       await scrollToText(t('events:attendees.title'));
       await capture('Event, RSVP refused');
+      await advanceClock(TOAST_DURATION_MS);
 
       await openLink(getEventLink(EVENTS.planting));
       await scrollToText(t('person.you'));

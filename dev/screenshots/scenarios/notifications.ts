@@ -15,7 +15,7 @@ export const scenarios: Scenario[] = [
       await tapControl(t('notifications:title'));
       await capture('Updates');
       await page.mouse.move(160, 400);
-      await page.mouse.wheel(0, 900);
+      await page.mouse.wheel(0, 1400);
       await capture('Updates, earlier');
     },
   },

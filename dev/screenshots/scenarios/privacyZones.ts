@@ -1,4 +1,5 @@
 import { LANDMARKS } from '../../neighbourhood/landmarks';
+import { TOAST_DURATION_MS } from '../scenario';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -6,13 +7,14 @@ export const scenarios: Scenario[] = [
     name: 'Privacy zones',
     // The surveyor has no seeded trace that a zone would trim.
     login: 'surveyor',
-    run: async ({ t, capture, fillField, openLink, setDeviceState, tapControl }) => {
+    run: async ({ t, advanceClock, capture, fillField, openLink, setDeviceState, tapControl }) => {
       await openLink('nabura://privacy-zones');
       await capture('Privacy zones, empty');
       await tapControl(t('traces:zones.add'));
       await capture('New zone');
       await tapControl(t('actions.save'));
       await capture('Privacy zones');
+      await advanceClock(TOAST_DURATION_MS);
 
       await tapControl(t('traces:zones.add'));
       await setDeviceState({ position: LANDMARKS.station, isOnline: false });
@@ -23,6 +25,7 @@ export const scenarios: Scenario[] = [
       await fillField(t('traces:zones.label'), t('traces:purposes.commute'));
       await tapControl(t('actions.save'));
       await capture('Privacy zones, offline');
+      await advanceClock(TOAST_DURATION_MS);
 
       await tapControl(t('traces:purposes.commute'));
       await tapControl(t('traces:zones.delete'));

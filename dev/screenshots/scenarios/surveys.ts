@@ -1,9 +1,9 @@
 import { getStreetPosition } from '../../neighbourhood/streets';
 import { QUESTIONNAIRES } from '../../seed/questionnaires';
+import { TOAST_DURATION_MS } from '../scenario';
 import type { Scenario } from '../scenario';
 
 const { buildings, quay } = QUESTIONNAIRES;
-const TOAST_DURATION_MS = 5000;
 
 export const scenarios: Scenario[] = [
   {

@@ -1,6 +1,7 @@
 import { LANDMARKS } from '../../neighbourhood/landmarks';
 import { getStreetPosition } from '../../neighbourhood/streets';
 import { getSeedId } from '../../seed/seedIds';
+import { TOAST_DURATION_MS } from '../scenario';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 async function startWalkWithZone({ t, openLink, tapControl }: ScenarioContext) {
@@ -53,6 +54,7 @@ export const scenarios: Scenario[] = [
 
       await setDeviceState({ isOnline: false });
       await tapControl(t('traces:questions.save'));
+      await context.advanceClock(TOAST_DURATION_MS);
       await scrollToText(t('delivery.pending'));
       await capture('Traces, offline');
       await failRequests('/traces', 'invalid_input');
@@ -72,6 +74,7 @@ export const scenarios: Scenario[] = [
       await launchApp();
       await capture('Trip questions, after a restart');
       await tapControl(t('traces:questions.skip'));
+      await context.advanceClock(TOAST_DURATION_MS);
       await openLink('nabura://traces');
       await scrollToText(t('traces:sharing.deviceOnly'));
       await capture('History, trip on the phone only');
