@@ -28,5 +28,5 @@ export function FigureRow({ figures, isLarge = false }: FigureRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: '22%' },
 });

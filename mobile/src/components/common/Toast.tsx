@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** Keeps the toast above the tab bar or a form's footer. */
-const FOOTER_CLEARANCE = 88;
+const FOOTER_CLEARANCE = 104;
 
 export interface ToastProps {
   message: string;

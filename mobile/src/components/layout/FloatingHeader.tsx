@@ -34,7 +34,7 @@ export function FloatingHeader({ isOpaque = false, title, children }: FloatingHe
       />
       <View style={styles.title}>
         {isOpaque && (
-          <AppText aria-hidden variant="button" numberOfLines={1}>
+          <AppText aria-hidden variant="button" align="center" numberOfLines={1}>
             {title}
           </AppText>
         )}

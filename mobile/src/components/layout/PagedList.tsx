@@ -15,7 +15,7 @@ interface PagedListProps<Item> extends Omit<ItemListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   /** Shown first, such as unsent items. They replace fetched items with the same id. */
   leadingItems?: Item[];
-  emptyView: ReactElement;
+  emptyView: ReactElement | null;
   skeleton?: ReactElement;
 }
 

@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../states/OfflineBanner';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 /** Keeps the title on one line beside three buttons. */
 const MAX_TITLE_FONT_SCALE = 1.1;
@@ -14,14 +13,14 @@ const MAX_TITLE_FONT_SCALE = 1.1;
 /** The large title of a tab, with icon buttons as `children`. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   const paddingTop = useSafeAreaInsets().top;
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <View style={{ paddingTop }}>
       <View style={styles.row}>
         <AppText
           role="heading"
-          variant={isNarrow ? 'heading' : 'title'}
+          variant={isNarrowScreen ? 'heading' : 'title'}
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Tone } from '../../styles/palettes';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -22,9 +23,10 @@ interface EmptyViewProps extends PropsWithChildren {
 /** A drawing, one sentence and the next action. Also used for errors and confirmations. */
 export function EmptyView({ title, message, icon, tone, action, children }: EmptyViewProps) {
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
-    <View style={[styles.view, isLargeText && styles.compact]}>
+    <View style={[styles.view, (isLargeText || isNarrowScreen) && styles.compact]}>
       <RoundDrawing icon={icon} tone={tone} />
       <AppText role="heading" variant="heading" align="center">
         {title}

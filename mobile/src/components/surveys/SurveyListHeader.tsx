@@ -51,7 +51,12 @@ export function SurveyListHeader({ questionnaire }: { questionnaire: Questionnai
           tone="danger"
           icon="alert-circle-outline"
           title={t('survey.failed', { count: failedItems.length })}
-          action={{ label: t('common:actions.retryAll'), onPress: retryFailedItems }}
+          action={{
+            label: t(
+              failedItems.length > 1 ? 'common:actions.retryAll' : 'common:actions.tryAgain',
+            ),
+            onPress: retryFailedItems,
+          }}
         />
       )}
       {drafts.map(draft => (

@@ -42,7 +42,7 @@ export function SurveyResponseList({ questionnaire }: { questionnaire: Questionn
   const { t } = useTranslation('questionnaires');
   const { id, questions, ownResponseCount } = questionnaire;
   const query = useListOwnResponsesInfiniteQuery(id);
-  const { unsentItems } = useLocalResponses(id);
+  const { drafts, unsentItems } = useLocalResponses(id);
   const unsentResponses = useMemo(() => unsentItems.map(item => item.payload), [unsentItems]);
 
   // The count shows that the list is empty, also when the survey is first opened offline.
@@ -55,11 +55,13 @@ export function SurveyResponseList({ questionnaire }: { questionnaire: Questionn
       ListHeaderComponent={<SurveyListHeader questionnaire={questionnaire} />}
       renderItem={({ item }) => <OwnResponseCard questions={questions} response={item} />}
       emptyView={
-        <EmptyView
-          icon="compass-outline"
-          title={t('survey.emptyTitle')}
-          message={t('survey.emptyMessage')}
-        />
+        drafts.length > 0 ? null : (
+          <EmptyView
+            icon="compass-outline"
+            title={t('survey.emptyTitle')}
+            message={t('survey.emptyMessage')}
+          />
+        )
       }
     />
   );

@@ -69,7 +69,7 @@ export function SharingCard({ line, totalDistanceM, mapHeight }: SharingCardProp
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: spacing.sm, padding: spacing.md },
+  legend: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { describeRule } from '@nabura/domain/validation';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { PillButton } from '../../components/common/PillButton';
@@ -23,6 +24,7 @@ import { useLanguage } from '../../hooks/useFormatters';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { useSchemaResolver } from '../../hooks/useSchemaResolver';
 import { LANGUAGE_OPTIONS } from '../../i18n/languages';
+import { spacing } from '../../styles/tokens';
 
 const profileSetupSchema = userUpdateSchema.refine(
   update => update.hasAcceptedTerms,
@@ -75,13 +77,15 @@ export function ProfileSetupScreen() {
           value={language}
           onChange={changeLanguage}
         />
-        <ChoiceRow
-          role="checkbox"
-          label={t('profile.acceptTerms')}
-          isChecked={terms.field.value === true}
-          onPress={() => terms.field.onChange(terms.field.value ? undefined : true)}
-        />
-        <FieldError message={terms.fieldState.error?.message} />
+        <View style={styles.terms}>
+          <ChoiceRow
+            role="checkbox"
+            label={t('profile.acceptTerms')}
+            isChecked={terms.field.value === true}
+            onPress={() => terms.field.onChange(terms.field.value ? undefined : true)}
+          />
+          <FieldError message={terms.fieldState.error?.message} />
+        </View>
         <LegalLinks />
         <SurfaceCard>
           <SwitchRow
@@ -101,3 +105,7 @@ export function ProfileSetupScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { gap: spacing.sm },
+});
